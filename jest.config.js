@@ -1,10 +1,64 @@
+const EMULATOR_TEST_PATTERN = '\\.emulator\\.test\\.ts$';
+
+// These packages publish ES modules, Flow or TypeScript, which Node cannot load untransformed.
+const TRANSFORMED_PACKAGES = [
+  'uuid',
+  'p-map',
+  'jose',
+  'plist',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+  '@reduxjs',
+  '@gorhom',
+  '@shopify',
+  '@notifee',
+  '@react-navigation',
+  'standard-navigation',
+  '@?react-native[^/]*',
+];
+
+const sharedConfig = {
+  testEnvironment: '<rootDir>/dev/jest/TimeZoneEnvironment.js',
+  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/functions/lib/'],
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+};
+
 module.exports = {
+  testTimeout: 60_000,
   projects: [
     {
+      ...sharedConfig,
       displayName: 'unit',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src,dev}/**/__tests__/**/*.test.ts'],
-      transformIgnorePatterns: ['node_modules/(?!(uuid|p-map)/)'],
+      testMatch: ['<rootDir>/{src,dev,functions,scripts,native,benchmarks}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/platform/', EMULATOR_TEST_PATTERN],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'screen',
+      preset: '@react-native/jest-preset',
+      testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+      testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', EMULATOR_TEST_PATTERN],
+      resolver: 'react-native-reanimated/jest/resolver.js',
+      // The worklets plugin must compile these libraries from source, as it does under Metro.
+      moduleNameMapper: {
+        '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+        '^react-native-zoom-toolkit$': '<rootDir>/node_modules/react-native-zoom-toolkit/src',
+      },
+      transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+      setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
+      setupFilesAfterEnv: [
+        '<rootDir>/dev/jest/setUpScreenTests.ts',
+        '<rootDir>/dev/jest/failOnConsoleOutput.ts',
+      ],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'emulator',
+      testMatch: ['<rootDir>/**/*.emulator.test.ts'],
     },
   ],
 };
