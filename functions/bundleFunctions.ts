@@ -1,0 +1,16 @@
+import { build } from 'esbuild';
+
+/** Bundles `entryFile` into one file, because a deploy uploads nothing outside `functions/`. */
+export async function bundleFunctions(entryFile: string, outputFile: string) {
+  const { metafile } = await build({
+    entryPoints: [entryFile],
+    outfile: outputFile,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'cjs',
+    external: ['firebase-admin', 'firebase-functions'],
+    metafile: true,
+  });
+  return { inputFiles: Object.keys(metafile.inputs) };
+}
