@@ -63,7 +63,8 @@ const workletsPlugin = {
 
 export default defineConfig({
   root: import.meta.dirname,
-  cacheDir: path.join(projectRoot, 'build/vite-cache'),
+  // rnw() recognises pre-bundled modules by the path segment `node_modules/.vite`.
+  cacheDir: path.join(projectRoot, 'build/node_modules/.vite'),
   clearScreen: false,
   plugins: [rnw(), workletsPlugin],
   optimizeDeps: {
