@@ -2,4 +2,5 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // The worklets plugin must be last.
   plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  env: { production: { plugins: ['react-native-paper/babel'] } },
 };

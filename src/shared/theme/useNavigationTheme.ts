@@ -1,0 +1,24 @@
+import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { useTheme } from './useTheme';
+
+/** Returns the `theme` prop of `NavigationContainer`. */
+export function useNavigationTheme(): NavigationTheme {
+  const { isDark, colors } = useTheme();
+  return useMemo(
+    () => ({
+      dark: isDark,
+      fonts: DefaultTheme.fonts,
+      colors: {
+        primary: colors.primary,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.text,
+        border: colors.divider,
+        notification: colors.danger,
+      },
+    }),
+    [isDark, colors],
+  );
+}
