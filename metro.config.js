@@ -1,11 +1,11 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const path = require('node:path');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const buildDirectoryPattern = path.join(__dirname, 'build', path.sep).replace(/\W/g, '\\$&');
+
+/** @type {import('@react-native/metro-config').MetroConfig} */
+const config = {
+  resolver: { blockList: [new RegExp(`^${buildDirectoryPattern}`), /[\\/]__tests__[\\/]/] },
+};
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), config);

@@ -1,0 +1,6 @@
+declare module '*.css';
+
+declare module '*.ttf' {
+  const url: string;
+  export default url;
+}

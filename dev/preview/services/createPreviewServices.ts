@@ -1,0 +1,26 @@
+import type { Services } from '../../../src/services/Services';
+import { parameters } from '../parameters';
+import { createPreviewDevice } from './createPreviewDevice';
+import { PreviewBilling } from './PreviewBilling';
+import { PreviewClock } from './PreviewClock';
+import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { PreviewSharer } from './PreviewSharer';
+import { PreviewStorage } from './PreviewStorage';
+
+export type PreviewServices = Awaited<ReturnType<typeof createPreviewServices>>;
+
+export async function createPreviewServices() {
+  const clock = new PreviewClock();
+  if (parameters.now) {
+    clock.setNow(parameters.now.getTime());
+  }
+
+  return {
+    billing: new PreviewBilling(),
+    clock,
+    DateTimePicker: PreviewDateTimePicker,
+    device: await createPreviewDevice(),
+    sharer: new PreviewSharer(),
+    storage: new PreviewStorage(),
+  } satisfies Services;
+}
