@@ -1,6 +1,6 @@
 import type { Palette } from './palettes';
 
-const TINT_OPACITY = 0.13;
+const TINT_OPACITY = 0.12;
 
 /** The colours that also have a tint: an opaque, faint fill for chips, pills and banners. */
 export type TintToken =

@@ -79,9 +79,9 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     paddingVertical: spacing.sm,
   },
   label: { flexShrink: 1 },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   input: {
-    width: 64,
+    width: 56,
     textAlign: 'center',
     fontWeight: '600',
     borderRadius: radii.control,

@@ -1,14 +1,11 @@
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityProps } from 'react-native';
+import type { AccessibilityProps } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { createStyles } from '../theme/createStyles';
-import { AppPressable } from './AppPressable';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { SwipeDeleteButton } from './SwipeDeleteButton';
 
 export type DeleteActionProps = Pick<
   AccessibilityProps,
@@ -25,7 +22,6 @@ interface SwipeToDeleteProps {
 
 export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const renderedItemId = useRef(itemId);
 
@@ -40,16 +36,6 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
     swipeableRef.current?.close();
     onDelete();
   };
-  const renderDeleteButton = () => (
-    <View aria-hidden style={styles.actions}>
-      <AppPressable tabIndex={-1} onPress={handleDeletePress} style={styles.deleteButton}>
-        <Icon name="trash-can-outline" color="onDanger" />
-        <AppText variant="captionStrong" color="onDanger">
-          {t('delete')}
-        </AppText>
-      </AppPressable>
-    </View>
-  );
 
   return (
     <ReanimatedSwipeable
@@ -57,7 +43,9 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
       overshootRight={false}
       // A rightward drag belongs to the iOS back swipe.
       dragOffsetFromLeftEdge={40}
-      renderRightActions={renderDeleteButton}
+      renderRightActions={progress => (
+        <SwipeDeleteButton progress={progress} onPress={handleDeletePress} />
+      )}
     >
       {children({
         accessibilityActions: [{ name: 'delete', label: t('delete') }],
@@ -70,16 +58,3 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
     </ReanimatedSwipeable>
   );
 }
-
-const useStyles = createStyles(({ colors, spacing, radii }) => ({
-  actions: { paddingLeft: spacing.sm },
-  deleteButton: {
-    flex: 1,
-    minWidth: 80,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: colors.danger,
-  },
-}));

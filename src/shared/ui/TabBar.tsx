@@ -35,54 +35,57 @@ export function TabBar<Key extends string>({ items, activeKey, onSelect }: TabBa
   const { selectedFrame, createLayoutHandler } = useSlidingPill(activeKey);
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(bottom, spacing.sm) }]}>
-      <GradientFill startColor={colors.surface} endColor={colors.surfaceRaised} />
-      <View role="tablist" style={styles.tabs}>
-        {selectedFrame && <SlidingPill frame={selectedFrame} style={styles.pill} />}
-        {items.map(({ key, label, icon, activeIcon, badgeCount = 0 }) => {
-          const isActive = key === activeKey;
-          const color = isActive ? 'text' : 'textSecondary';
-          return (
-            <AppPressable
-              key={key}
-              role="tab"
-              aria-label={label}
-              aria-selected={isActive}
-              aria-valuetext={badgeCount > 0 ? t('dueCount', { total: badgeCount }) : undefined}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={label}
-              onPress={() => onSelect(key)}
-              onLayout={createLayoutHandler(key)}
-              style={styles.tab}
-            >
-              <View>
-                <Icon name={isActive ? activeIcon : icon} color={color} size={24} />
-                {badgeCount > 0 && (
-                  <View aria-hidden style={styles.badge}>
-                    <AppText variant="captionStrong" color="onDanger" allowFontScaling={false}>
-                      {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-                    </AppText>
-                  </View>
-                )}
-              </View>
-              <AppText
-                variant="captionStrong"
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.15}
+    <View style={styles.backing}>
+      <View style={[styles.bar, { paddingBottom: Math.max(bottom, spacing.sm) }]}>
+        <GradientFill startColor={colors.surface} endColor={colors.surfaceRaised} />
+        <View role="tablist" style={styles.tabs}>
+          {selectedFrame && <SlidingPill frame={selectedFrame} style={styles.pill} />}
+          {items.map(({ key, label, icon, activeIcon, badgeCount = 0 }) => {
+            const isActive = key === activeKey;
+            const color = isActive ? 'text' : 'textSecondary';
+            return (
+              <AppPressable
+                key={key}
+                role="tab"
+                aria-label={label}
+                aria-selected={isActive}
+                aria-valuetext={badgeCount > 0 ? t('dueCount', { total: badgeCount }) : undefined}
+                accessibilityShowsLargeContentViewer
+                accessibilityLargeContentTitle={label}
+                onPress={() => onSelect(key)}
+                onLayout={createLayoutHandler(key)}
+                style={styles.tab}
               >
-                {label}
-              </AppText>
-            </AppPressable>
-          );
-        })}
+                <View>
+                  <Icon name={isActive ? activeIcon : icon} color={color} size={24} />
+                  {badgeCount > 0 && (
+                    <View aria-hidden style={styles.badge}>
+                      <AppText variant="captionStrong" color="onDanger" allowFontScaling={false}>
+                        {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+                      </AppText>
+                    </View>
+                  )}
+                </View>
+                <AppText
+                  variant="captionStrong"
+                  color={color}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={1.15}
+                >
+                  {label}
+                </AppText>
+              </AppPressable>
+            );
+          })}
+        </View>
       </View>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
+  backing: { backgroundColor: colors.background },
   bar: {
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.sm,
@@ -106,7 +109,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   badge: {
     position: 'absolute',
     top: -spacing.xs,
-    left: spacing.lg,
+    left: spacing.lg - 2,
     minWidth: 18,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
