@@ -1,4 +1,5 @@
 import { build } from 'esbuild';
+import functionsPackage from './package.json';
 
 /** Bundles `entryFile` into one file, because a deploy uploads nothing outside `functions/`. */
 export async function bundleFunctions(entryFile: string, outputFile: string) {
@@ -9,7 +10,7 @@ export async function bundleFunctions(entryFile: string, outputFile: string) {
     platform: 'node',
     target: 'node20',
     format: 'cjs',
-    external: ['firebase-admin', 'firebase-functions'],
+    external: Object.keys(functionsPackage.dependencies),
     metafile: true,
   });
   return { inputFiles: Object.keys(metafile.inputs) };

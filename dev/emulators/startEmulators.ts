@@ -1,6 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { closeSync, openSync, readFileSync } from 'node:fs';
+import { closeSync, mkdirSync, openSync, readFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import {
@@ -71,6 +72,10 @@ async function spawnFirebaseCli(projectDirectory: string, logFile: string, dataD
   const dataArguments = dataDirectory
     ? ['--import', path.resolve(dataDirectory), '--export-on-exit']
     : [];
+  // The CLI finds its hub through a temporary file that is named after the project id only, so
+  // each port offset needs its own directory. It holds Unix sockets, whose paths must be short.
+  const temporaryDirectory = path.join(tmpdir(), `snipling-${path.basename(projectDirectory)}`);
+  mkdirSync(temporaryDirectory, { recursive: true });
   const logDescriptor = openSync(logFile, 'w');
   const cli = spawn(
     'firebase',
@@ -94,8 +99,9 @@ async function spawnFirebaseCli(projectDirectory: string, logFile: string, dataD
         NO_UPDATE_NOTIFIER: '1',
         // Seconds. The default of 10 is too short on a busy machine.
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
-        // The CLI finds its hub through a temporary file that is named after the project id only.
-        TMPDIR: projectDirectory,
+        // Discovers the functions through a file instead of a server on a random port.
+        FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+        TMPDIR: temporaryDirectory,
       },
     },
   );
