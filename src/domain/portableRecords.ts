@@ -28,7 +28,9 @@ export const PORTABLE_SCHEMAS: {
   reminders: reminderSchema.passthrough(),
 };
 
-export function toPortableRecord<Item extends LibraryRecord>(record: Item): Omit<Item, DeviceFieldName> {
+export function toPortableRecord<Item extends LibraryRecord>(
+  record: Item,
+): Omit<Item, DeviceFieldName> {
   const fields: Item & { syncState?: unknown } = record;
   const { isDirty, acknowledgedAt, restoredAt, syncState, ...portableFields } = fields;
   return portableFields as Omit<Item, DeviceFieldName>;

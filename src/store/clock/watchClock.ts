@@ -1,5 +1,5 @@
 import { addCalendarDays, toCalendarDate, toInstant } from '../../domain/calendar';
-import type { Unsubscribe } from '../../services/Unsubscribe';
+import { combineUnsubscribes, type Unsubscribe } from '../../services/Unsubscribe';
 import type { AppThunk } from '../types';
 import { todayChanged } from './clockSlice';
 
@@ -17,12 +17,10 @@ export function watchClock(): AppThunk<Unsubscribe> {
     }
 
     updateToday();
-    const unsubscribeFromClock = clock.subscribeToChanges(updateToday);
-    const unsubscribeFromResume = device.subscribeToResume(updateToday);
-    return () => {
-      clearTimeout(midnightTimer);
-      unsubscribeFromClock();
-      unsubscribeFromResume();
-    };
+    return combineUnsubscribes([
+      clock.subscribeToChanges(updateToday),
+      device.subscribeToResume(updateToday),
+      () => clearTimeout(midnightTimer),
+    ]);
   };
 }

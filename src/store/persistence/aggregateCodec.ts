@@ -55,7 +55,9 @@ export function parsePages(head: Head, valueByKey: ReadonlyMap<string, string>):
 
 export function decodeAggregate(id: string, head: Head, pages: readonly Page[]): StoredAggregate {
   function joinRecords<Name extends ChildCollectionName>(collection: Name) {
-    const pagedRecords = pages.flatMap(page => (page.collection === collection ? page.records : []));
+    const pagedRecords = pages.flatMap(page =>
+      page.collection === collection ? page.records : [],
+    );
     return pagedRecords.concat(head[collection]) as RecordByCollection[Name][];
   }
   return {

@@ -1,0 +1,3 @@
+export function FileSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PhotoSection() {
+  return null;
+}

@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { UpgradeSheet } from '../features/purchase/components/UpgradeSheet';
+import { SyncDecisionSheet } from '../features/sync/components/SyncDecisionSheet';
+import { ThemeProvider } from '../shared/theme/ThemeProvider';
+import { SheetProvider } from '../shared/ui/SheetProvider';
+import { selectPreferences } from '../store/documents/documentThunks';
+import { logDiagnostic } from '../store/documents/logDiagnostic';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { startSync } from '../sync/startSync';
+import { CrashScreen } from './CrashScreen';
+import { LaunchScreen } from './LaunchScreen';
+import { RootNavigator } from './navigation/RootNavigator';
+import { ErrorNotice } from './notices/ErrorNotice';
+import { useNoticeTimeout } from './notices/useNoticeTimeout';
+
+function LoadedApp() {
+  const dispatch = useAppDispatch();
+  useEffect(() => dispatch(startSync()), [dispatch]);
+  useNoticeTimeout();
+
+  return (
+    <>
+      <SheetProvider>
+        <RootNavigator />
+        <UpgradeSheet />
+        <SyncDecisionSheet />
+      </SheetProvider>
+      <ErrorNotice />
+    </>
+  );
+}
+
+export function AppContent() {
+  const dispatch = useAppDispatch();
+  const theme = useAppSelector(state => selectPreferences(state).theme);
+  const isLibraryOpen = useAppSelector(state => state.library.isOpen);
+
+  return (
+    <ThemeProvider preference={theme}>
+      <ErrorBoundary
+        FallbackComponent={CrashScreen}
+        onError={() => dispatch(logDiagnostic('ui/render_failed'))}
+      >
+        {isLibraryOpen ? <LoadedApp /> : <LaunchScreen />}
+      </ErrorBoundary>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,3 @@
+export function CuttingFormScreen() {
+  return null;
+}

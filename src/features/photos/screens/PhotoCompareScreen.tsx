@@ -1,0 +1,3 @@
+export function PhotoCompareScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimeLapseScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useDueTaskCount(): number {
+  return 0;
+}

@@ -1,0 +1,5 @@
+import type { FileServices } from '../services/FileServices';
+
+export function createFileServices(): FileServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NotificationServices } from '../services/NotificationServices';
+
+export function createNotificationServices(): NotificationServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoServices } from '../services/PhotoServices';
+
+export function createPhotoServices(): PhotoServices {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { Unsubscribe } from '../../services/Unsubscribe';
+import type { AppThunk } from '../../store/types';
+
+export function watchPhotoFiles(): AppThunk<Unsubscribe> {
+  return () => () => {};
+}
