@@ -1,4 +1,4 @@
-import { PBXNativeTarget, XcodeProject, type AbstractBuildPhase } from '@bacons/xcode';
+import { XcodeProject, type PBXFileReference, type PBXNativeTarget } from '@bacons/xcode';
 import { XMLValidator } from 'fast-xml-parser';
 import path from 'node:path';
 import { parse as parsePropertyList } from 'plist';
@@ -16,10 +16,6 @@ function readPropertyList(fileName: string) {
   return parsePropertyList(readText(`ios/Snipling/${fileName}`)) as Record<string, unknown>;
 }
 
-function getFileNames(buildPhase: AbstractBuildPhase): string[] {
-  return buildPhase.props.files.map(file => file.props.fileRef?.getDisplayName() ?? '').sort();
-}
-
 it.each(listFiles('ios/Snipling', /\.(plist|entitlements|xcprivacy|storyboard)$/))(
   'has well-formed XML in %s',
   file => {
@@ -30,12 +26,14 @@ it.each(listFiles('ios/Snipling', /\.(plist|entitlements|xcprivacy|storyboard)$/
 it('compiles every source file', () => {
   const compiledFiles = target
     .getSourcesBuildPhase()
-    .props.files.map(file => path.relative(PROJECT_ROOT, file.props.fileRef?.getRealPath() ?? ''));
+    .props.files.map(file => file.props.fileRef as PBXFileReference)
+    .map(reference => path.relative(PROJECT_ROOT, reference.getRealPath()));
   expect(compiledFiles.sort()).toEqual(listFiles('ios/Snipling', /\.(swift|mm?)$/));
 });
 
 it('bundles the assets, translations, launch screen and privacy manifest', () => {
-  expect(getFileNames(target.getResourcesBuildPhase())).toEqual([
+  const { files } = target.getResourcesBuildPhase().props;
+  expect(files.map(file => file.props.fileRef?.getDisplayName()).sort()).toEqual([
     'Images.xcassets',
     'InfoPlist.strings',
     'LaunchScreen.storyboard',
