@@ -1,15 +1,16 @@
 import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { LibraryGate } from '../features/library/LibraryGate';
 import { UpgradeSheet } from '../features/purchase/components/UpgradeSheet';
 import { SyncDecisionSheet } from '../features/sync/components/SyncDecisionSheet';
 import { ThemeProvider } from '../shared/theme/ThemeProvider';
+import { Screen } from '../shared/ui/Screen';
 import { SheetProvider } from '../shared/ui/SheetProvider';
 import { selectPreferences } from '../store/documents/documentThunks';
 import { logDiagnostic } from '../store/documents/logDiagnostic';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { startSync } from '../sync/startSync';
 import { CrashScreen } from './CrashScreen';
-import { LaunchScreen } from './LaunchScreen';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ErrorNotice } from './notices/ErrorNotice';
 import { useNoticeTimeout } from './notices/useNoticeTimeout';
@@ -42,7 +43,13 @@ export function AppContent() {
         FallbackComponent={CrashScreen}
         onError={() => dispatch(logDiagnostic('ui/render_failed'))}
       >
-        {isLibraryOpen ? <LoadedApp /> : <LaunchScreen />}
+        {isLibraryOpen ? (
+          <LoadedApp />
+        ) : (
+          <Screen>
+            <LibraryGate />
+          </Screen>
+        )}
       </ErrorBoundary>
     </ThemeProvider>
   );
