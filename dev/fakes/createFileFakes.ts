@@ -1,3 +1,12 @@
+import { FakeArchiver } from './FakeArchiver';
+import { FakeDocumentPicker } from './FakeDocumentPicker';
+import { FakeFileSystem } from './FakeFileSystem';
+
 export function createFileFakes() {
-  return {};
+  const fileSystem = new FakeFileSystem();
+  return {
+    archiver: new FakeArchiver(fileSystem),
+    documentPicker: new FakeDocumentPicker(fileSystem),
+    fileSystem,
+  };
 }
