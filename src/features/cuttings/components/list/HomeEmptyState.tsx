@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { CuttingIllustration } from '../../../../shared/illustration/CuttingIllustration';
+import { EmptyState } from '../../../../shared/ui/EmptyState';
+import { useAppSelector } from '../../../../store/hooks';
+import { selectArchivedAggregates } from '../../../../store/library/librarySelectors';
+import { useStartCutting } from '../../hooks/useStartCutting';
+
+export function HomeEmptyState() {
+  const { t } = useTranslation('home');
+  const startCutting = useStartCutting();
+  const variant = useAppSelector(state =>
+    selectArchivedAggregates(state).length > 0 ? 'allArchived' : 'empty',
+  );
+  return (
+    <EmptyState
+      illustration={<CuttingIllustration method="water" stage={6} />}
+      title={t(`${variant}.title`)}
+      message={t(`${variant}.message`)}
+      action={{ icon: 'plus', label: t(`${variant}.action`), onPress: () => startCutting() }}
+    />
+  );
+}

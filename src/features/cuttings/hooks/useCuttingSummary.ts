@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { getDayNumber, type CalendarDate } from '../../../domain/calendar';
+import { isLive, type Reminder } from '../../../domain/records';
+import { findNextReminder, getDueStatus, isDue } from '../../../domain/reminderSchedule';
+import {
+  getCuttingName,
+  getCuttingQualifier,
+  getDueLabel,
+  getTaskName,
+  type Translate,
+} from '../../../i18n/labels';
+import { EVENT_APPEARANCES } from '../../../shared/eventAppearance';
+import type { TintToken } from '../../../shared/theme/tints';
+import type { IconName } from '../../../shared/ui/Icon';
+import { selectToday } from '../../../store/clock/clockSlice';
+import { useAppSelector } from '../../../store/hooks';
+import { selectAggregate } from '../../../store/library/librarySelectors';
+
+export interface TaskSummary {
+  icon: IconName;
+  tint: TintToken;
+  title: string;
+  /** Null when no reminder is scheduled. */
+  dueLabel: string | null;
+}
+
+function summarizeReminder(t: Translate, reminder: Reminder, today: CalendarDate): TaskSummary {
+  const title = getTaskName(t, reminder);
+  if (getDueStatus(reminder, today) === 'overdue') {
+    return { icon: 'alert-circle', tint: 'danger', title, dueLabel: t('overdue') };
+  }
+  const dueLabel = getDueLabel(t, reminder.nextDueDate, today);
+  return { ...EVENT_APPEARANCES[reminder.kind], title, dueLabel };
+}
+
+/** What a Home card or row shows; null once the cutting is deleted. */
+export function useCuttingSummary(cuttingId: string) {
+  const { t } = useTranslation();
+  const { t: tHome } = useTranslation('home');
+  const navigation = useNavigation();
+  const today = useAppSelector(selectToday);
+  const aggregate = useAppSelector(state => selectAggregate(state, cuttingId));
+  if (!aggregate) {
+    return null;
+  }
+
+  const { cutting, reminders } = aggregate;
+  const nextReminder = findNextReminder(reminders);
+  const task: TaskSummary = nextReminder
+    ? summarizeReminder(t, nextReminder, today)
+    : {
+        icon: 'bell-off-outline',
+        tint: 'textSecondary',
+        title: tHome(reminders.some(isLive) ? 'remindersPaused' : 'noReminders'),
+        dueLabel: null,
+      };
+  const labels = {
+    name: getCuttingName(t, cutting),
+    qualifier: getCuttingQualifier(cutting),
+    day: t('dayNumber', { day: getDayNumber(cutting.startDate, today) }),
+    method: t(`method.${cutting.method}`),
+    stage: t(`stage.${cutting.stage}`),
+  };
+
+  return {
+    aggregate,
+    labels,
+    task,
+    dueReminder: nextReminder && isDue(nextReminder, today) ? nextReminder : null,
+    accessibilityLabel: [...Object.values(labels), task.title, task.dueLabel]
+      .filter(Boolean)
+      .join(', '),
+    openDetail: () => navigation.navigate('CuttingDetail', { cuttingId }),
+  };
+}
