@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { toCalendarDate } from '../../../../domain/calendar';
+import type { Cutting } from '../../../../domain/records';
+import { joinLabels } from '../../../../i18n/labels';
+import { useFormatters } from '../../../../shared/format/useFormatters';
+import { spacing } from '../../../../shared/theme/tokens';
+import { AppText } from '../../../../shared/ui/AppText';
+import { Card } from '../../../../shared/ui/Card';
+import { IconBadge } from '../../../../shared/ui/IconBadge';
+import { IconButton } from '../../../../shared/ui/IconButton';
+import { FormSheet } from './FormSheet';
+import { OUTCOME_APPEARANCES } from './outcomeAppearance';
+import { OutcomeForm } from './OutcomeForm';
+
+export function OutcomeCard({ cutting }: { cutting: Cutting }) {
+  const { t } = useTranslation(['cuttingDetail', 'common']);
+  const { formatDate } = useFormatters();
+  const [isEditing, setIsEditing] = useState(false);
+  const closeSheet = () => setIsEditing(false);
+  const { failureReason, archivedAt } = cutting;
+  const outcome = cutting.outcome ?? 'none';
+
+  return (
+    <Card style={styles.card}>
+      <IconBadge {...OUTCOME_APPEARANCES[outcome]} />
+      <View accessible style={styles.texts}>
+        <AppText variant="bodyStrong">
+          {joinLabels(
+            t(`common:outcome.${outcome}`),
+            failureReason && t(`common:failureReason.${failureReason}`),
+          )}
+        </AppText>
+        {archivedAt !== null && (
+          <AppText variant="secondary" color="textSecondary">
+            {t('outcome.endedOn', { date: formatDate(toCalendarDate(archivedAt), 'dayMonthYear') })}
+          </AppText>
+        )}
+      </View>
+      <IconButton
+        icon="pencil-outline"
+        label={t('outcome.edit')}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && (
+        <FormSheet title={t('outcome.edit')} onClose={closeSheet}>
+          {onDirtyChange => (
+            <OutcomeForm cutting={cutting} onDirtyChange={onDirtyChange} onSaved={closeSheet} />
+          )}
+        </FormSheet>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  texts: { flex: 1 },
+});
