@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getDayNumber, toCalendarDate } from '../../../domain/calendar';
+import { getEndInstant } from '../../../domain/cuttingOrder';
+import { getCuttingName, getCuttingQualifier, joinLabels } from '../../../i18n/labels';
+import { useFormatters } from '../../../shared/format/useFormatters';
+import { AppText } from '../../../shared/ui/AppText';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { selectToday } from '../../../store/clock/clockSlice';
+import { runUndoableAction } from '../../../store/feedback/undoThunks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { unarchiveCutting } from '../../../store/library/cuttingThunks';
+import { selectAggregate } from '../../../store/library/librarySelectors';
+import { ChipLine } from '../../cuttings/components/list/ChipLine';
+import { CuttingRowFrame } from '../../cuttings/components/list/CuttingRowFrame';
+import { OUTCOME_APPEARANCES } from '../outcomeAppearance';
+
+export const ArchiveRow = memo(function ArchiveRow({ cuttingId }: { cuttingId: string }) {
+  const { t } = useTranslation();
+  const { t: tArchive } = useTranslation('archive');
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { formatShortDate } = useFormatters();
+  const today = useAppSelector(selectToday);
+  const aggregate = useAppSelector(state => selectAggregate(state, cuttingId));
+  if (!aggregate) {
+    return null;
+  }
+
+  const { cutting } = aggregate;
+  const outcome = cutting.outcome ?? 'none';
+  const endDate = toCalendarDate(getEndInstant(cutting));
+  const labels = {
+    name: getCuttingName(t, cutting),
+    qualifier: getCuttingQualifier(cutting),
+    outcome: joinLabels(
+      t(`outcome.${outcome}`),
+      cutting.failureReason && t(`failureReason.${cutting.failureReason}`),
+    ),
+    duration: t('dayCount', { count: getDayNumber(cutting.startDate, endDate) }),
+    method: t(`method.${cutting.method}`),
+    end: tArchive('endedOn', { date: formatShortDate(endDate, today) }),
+  };
+  const { name } = labels;
+
+  function handleUnarchive(): void {
+    void dispatch(runUndoableAction(unarchiveCutting(cuttingId), tArchive('unarchived', { name })));
+  }
+
+  return (
+    <CuttingRowFrame
+      aggregate={aggregate}
+      name={name}
+      qualifier={labels.qualifier}
+      accessibilityLabel={Object.values(labels).filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('CuttingDetail', { cuttingId })}
+      trailing={
+        <IconButton
+          icon="archive-arrow-up-outline"
+          label={tArchive('unarchive', { name })}
+          onPress={handleUnarchive}
+        />
+      }
+    >
+      <ChipLine
+        chip={{ label: labels.outcome, ...OUTCOME_APPEARANCES[outcome] }}
+        text={labels.duration}
+      />
+      <AppText variant="caption" color="textSecondary">
+        {joinLabels(labels.method, labels.end)}
+      </AppText>
+    </CuttingRowFrame>
+  );
+});
