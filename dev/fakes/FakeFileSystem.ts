@@ -2,37 +2,35 @@ import { strToU8 } from 'fflate';
 import type { FileSystem, TemporaryDirectoryName } from '../../src/services/FileSystem';
 import { FaultInjector } from './FaultInjector';
 
-const TEMPORARY_ROOT_URI = 'file:///cache/temporary';
+/** Where the fake keeps its files. Writing a file creates its directories. */
+export interface FileStorage {
+  readonly rootUri: string;
+  /** Includes subdirectories. */
+  listFiles(directoryUri: string): string[];
+  readFile(uri: string): Uint8Array<ArrayBuffer>;
+  writeFile(uri: string, bytes: Uint8Array): void;
+  appendFile(uri: string, bytes: Uint8Array): void;
+  moveDirectory(sourceUri: string, destinationUri: string): Promise<void>;
+  deleteDirectory(uri: string): Promise<void>;
+}
 
-/** Keeps files in memory. */
 export class FakeFileSystem implements FileSystem {
   readonly readFaults = new FaultInjector();
   readonly writeFaults = new FaultInjector();
   freeSpace = Number.MAX_SAFE_INTEGER;
-  /** Each file is a list of chunks, so that appending does not copy it. */
-  private readonly files = new Map<string, Uint8Array[]>();
 
-  hasFile(uri: string): boolean {
-    return this.files.has(uri);
-  }
+  constructor(protected readonly storage: FileStorage) {}
 
-  listFiles(directoryUri = TEMPORARY_ROOT_URI): string[] {
-    return [...this.files.keys()].filter(uri => uri.startsWith(`${directoryUri}/`));
+  listFiles(directoryUri = this.storage.rootUri): string[] {
+    return this.storage.listFiles(directoryUri);
   }
 
   setBytes(uri: string, bytes: Uint8Array): void {
-    this.files.set(uri, [bytes]);
+    this.storage.writeFile(uri, bytes);
   }
 
   getBytes(uri: string): Uint8Array<ArrayBuffer> {
-    const chunks = this.getChunks(uri);
-    const bytes = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
-    let offset = 0;
-    for (const chunk of chunks) {
-      bytes.set(chunk, offset);
-      offset += chunk.length;
-    }
-    return bytes;
+    return this.storage.readFile(uri);
   }
 
   /** Keeps a byte-order mark, as the phone does. */
@@ -41,17 +39,17 @@ export class FakeFileSystem implements FileSystem {
   }
 
   async resetTemporaryDirectory(name: TemporaryDirectoryName) {
-    await this.writeFaults.applyFaults();
     await this.deleteTemporaryDirectory(name);
-    return `${TEMPORARY_ROOT_URI}/${name}`;
+    await this.writeFaults.applyFaults();
+    return `${this.storage.rootUri}/${name}`;
   }
 
-  async deleteTemporaryDirectory(name: TemporaryDirectoryName) {
-    this.deleteDirectory(`${TEMPORARY_ROOT_URI}/${name}`);
+  deleteTemporaryDirectory(name: TemporaryDirectoryName) {
+    return this.storage.deleteDirectory(`${this.storage.rootUri}/${name}`);
   }
 
-  async clearTemporaryFiles() {
-    this.deleteDirectory(TEMPORARY_ROOT_URI);
+  clearTemporaryFiles() {
+    return this.storage.deleteDirectory(this.storage.rootUri);
   }
 
   async createDirectory() {
@@ -65,7 +63,7 @@ export class FakeFileSystem implements FileSystem {
 
   async appendText(uri: string, text: string) {
     await this.writeFaults.applyFaults();
-    this.files.set(uri, [...(this.files.get(uri) ?? []), strToU8(text)]);
+    this.storage.appendFile(uri, strToU8(text));
   }
 
   async readText(uri: string) {
@@ -83,23 +81,15 @@ export class FakeFileSystem implements FileSystem {
     this.setBytes(destinationUri, await this.readBytes(sourceUri));
   }
 
+  moveDirectory(sourceUri: string, destinationUri: string) {
+    return this.storage.moveDirectory(sourceUri, destinationUri);
+  }
+
   async getFileSize(uri: string) {
     return (await this.readBytes(uri)).length;
   }
 
   async getFreeSpace() {
     return this.freeSpace;
-  }
-
-  private getChunks(uri: string): Uint8Array[] {
-    const chunks = this.files.get(uri);
-    if (!chunks) {
-      throw new Error(`ENOENT: no file at ${uri}`);
-    }
-    return chunks;
-  }
-
-  private deleteDirectory(directoryUri: string): void {
-    this.listFiles(directoryUri).forEach(uri => this.files.delete(uri));
   }
 }

@@ -5,6 +5,7 @@ import {
   exists,
   getFSInfo,
   mkdir,
+  moveFile,
   read,
   readFile,
   stat,
@@ -59,6 +60,7 @@ export const phoneFileSystem: FileSystem = {
   readText: uri => readFile(uri, 'utf8'),
   readBytes,
   copyFile: (sourceUri, destinationUri) => copyFile(sourceUri, destinationUri),
+  moveDirectory: (sourceUri, destinationUri) => moveFile(sourceUri, destinationUri),
   getFileSize,
   getFreeSpace: async () => (await getFSInfo()).freeSpace,
 };

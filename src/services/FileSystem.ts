@@ -18,6 +18,7 @@ export interface FileSystem {
   readText(uri: string): Promise<string>;
   readBytes(uri: string): Promise<Uint8Array>;
   copyFile(sourceUri: string, destinationUri: string): Promise<void>;
+  moveDirectory(sourceUri: string, destinationUri: string): Promise<void>;
   /** Returns bytes. */
   getFileSize(uri: string): Promise<number>;
   /** Returns the bytes available to temporary files. */

@@ -1,3 +1,4 @@
+import type { FileSystem, TemporaryDirectoryName } from '../../services/FileSystem';
 import type { AppThunk } from '../types';
 
 /**
@@ -11,4 +12,12 @@ export function createExportUri(fileName: string): AppThunk<Promise<string>> {
 
 export function clearTemporaryFiles(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { services }) => services.fileSystem.clearTemporaryFiles();
+}
+
+/** Never rejects: a directory that remains is replaced by the next job that uses it. */
+export async function discardDirectories(
+  fileSystem: FileSystem,
+  names: readonly TemporaryDirectoryName[],
+): Promise<void> {
+  await Promise.allSettled(names.map(name => fileSystem.deleteTemporaryDirectory(name)));
 }

@@ -1,3 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CuttingIllustration } from '../../../shared/illustration/CuttingIllustration';
+import { Button } from '../../../shared/ui/Button';
+import { Card } from '../../../shared/ui/Card';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { ErrorState } from '../../../shared/ui/ErrorState';
+import { Header } from '../../../shared/ui/Header';
+import { LoadingState } from '../../../shared/ui/LoadingState';
+import { Screen } from '../../../shared/ui/Screen';
+import { ScreenScrollView } from '../../../shared/ui/ScreenScrollView';
+import { useAppSelector } from '../../../store/hooks';
+import { LibraryGate } from '../../library/LibraryGate';
+import { JobProgressView } from '../components/JobProgressView';
+import { hasChanges } from '../components/RestoreChanges';
+import { RestorePlanView } from '../components/RestorePlanView';
+import { RestoreResultView } from '../components/RestoreResultView';
+import { StopRestoreSheet } from '../components/StopRestoreSheet';
+import { useRestore } from '../hooks/useRestore';
+
+/** Failures that the same file can get past once the user has freed some space. */
+const RETRYABLE_REASONS = ['no_space', 'interrupted', 'unknown'];
+
+function RestoreLayout({ footer, children }: { footer?: ReactNode; children: ReactNode }) {
+  const { t } = useTranslation('backup');
+  const navigation = useNavigation();
+  const isLibraryLoaded = useAppSelector(state => state.library.loadStatus === 'loaded');
+  return (
+    <Screen
+      header={<Header title={t('rows.restore')} onBack={() => navigation.goBack()} />}
+      footer={isLibraryLoaded && footer}
+    >
+      <LibraryGate>{children}</LibraryGate>
+    </Screen>
+  );
+}
+
 export function RestoreScreen() {
-  return null;
+  const { t } = useTranslation(['backup', 'common']);
+  const navigation = useNavigation();
+  const { jobState, plan, result, chooseFile, startRestore } = useRestore();
+  const chooseAnotherButton = <Button label={t('restore.chooseAnother')} onPress={chooseFile} />;
+
+  if (jobState.status === 'running') {
+    return (
+      <RestoreLayout>
+        {jobState.progress || plan ? (
+          <ScreenScrollView>
+            <Card>
+              <JobProgressView progress={jobState.progress} />
+            </Card>
+          </ScreenScrollView>
+        ) : (
+          <LoadingState message={t('restore.opening')} />
+        )}
+        {plan && <StopRestoreSheet />}
+      </RestoreLayout>
+    );
+  }
+
+  if (jobState.status === 'failed') {
+    const { reason } = jobState;
+    const footer = RETRYABLE_REASONS.includes(reason) ? (
+      <Button
+        icon="refresh"
+        label={t('common:retry')}
+        onPress={plan ? () => startRestore(plan) : chooseFile}
+      />
+    ) : (
+      chooseAnotherButton
+    );
+    return (
+      <RestoreLayout footer={footer}>
+        <ErrorState title={t(`error.${reason}.title`)} message={t(`error.${reason}.message`)} />
+      </RestoreLayout>
+    );
+  }
+
+  if (!plan) {
+    return (
+      <RestoreLayout
+        footer={
+          <Button icon="folder-open-outline" label={t('restore.choose')} onPress={chooseFile} />
+        }
+      >
+        <EmptyState
+          illustration={<CuttingIllustration method="water" stage={6} />}
+          title={t('restore.introTitle')}
+          message={t('restore.introMessage')}
+        />
+      </RestoreLayout>
+    );
+  }
+
+  if (result) {
+    const showCuttings = () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+    return (
+      <RestoreLayout footer={<Button label={t('restore.showCuttings')} onPress={showCuttings} />}>
+        <RestoreResultView result={result} onRetry={() => startRestore(plan)} />
+      </RestoreLayout>
+    );
+  }
+
+  const footer = hasChanges(plan.summary) ? (
+    <>
+      <Button
+        icon="backup-restore"
+        label={t('restore.confirm')}
+        onPress={() => startRestore(plan)}
+      />
+      <Button variant="text" label={t('restore.chooseAnother')} onPress={chooseFile} />
+    </>
+  ) : (
+    chooseAnotherButton
+  );
+  return (
+    <RestoreLayout footer={footer}>
+      <RestorePlanView plan={plan} />
+    </RestoreLayout>
+  );
 }
