@@ -4,7 +4,7 @@ import type { PhotoEntry } from './archiveIndex';
 import { forEachChunk, throwIfAborted, toArchiveJob, type Job } from './job';
 import { extractPaths, type OpenedBackup } from './readBackup';
 
-const CUTTINGS_PER_STEP = 200;
+const CUTTINGS_PER_STEP = 50;
 const PHOTOS_PER_STEP = 20;
 
 export interface RestorablePhoto extends PhotoEntry {
@@ -23,11 +23,14 @@ export async function findMissingPhotos(
   { aggregates, index }: OpenedBackup,
   job: Job,
 ): Promise<MissingPhotos> {
-  const storedIds = new Set(await mediaStore.listPhotoIds());
+  const listedIds = new Set(await mediaStore.listPhotoIds());
   const missingPhotos: MissingPhotos = { restorable: [], unavailableCount: 0 };
-  await forEachChunk(aggregates, CUTTINGS_PER_STEP, job, chunk => {
-    const photos = chunk.flatMap(aggregate => aggregate.photos);
-    for (const { id } of photos.filter(photo => !storedIds.has(photo.id))) {
+  await forEachChunk(aggregates, CUTTINGS_PER_STEP, job, async chunk => {
+    for (const { id } of chunk.flatMap(aggregate => aggregate.photos)) {
+      // After a kill, a listed photo may have only its thumbnail.
+      if (listedIds.has(id) && (await mediaStore.getUrl(id)) !== null) {
+        continue;
+      }
       const entry = index.photoById.get(id);
       if (entry) {
         missingPhotos.restorable.push({ ...entry, photoId: id });
