@@ -2,13 +2,21 @@ import { BillingSection } from './BillingSection';
 import { ClockSection } from './ClockSection';
 import { DataSection } from './DataSection';
 import { DeviceSection } from './DeviceSection';
+import { FileSection } from './FileSection';
+import { NotificationSection } from './NotificationSection';
+import { PhotoSection } from './PhotoSection';
 import { StorageSection } from './StorageSection';
+import { SyncSection } from './SyncSection';
 
+/** In display order. */
 export const SECTIONS = [
-  // In display order.
   DataSection,
   ClockSection,
-  DeviceSection,
+  SyncSection,
+  NotificationSection,
+  PhotoSection,
   BillingSection,
+  FileSection,
   StorageSection,
+  DeviceSection,
 ];

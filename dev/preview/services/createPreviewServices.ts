@@ -1,6 +1,10 @@
 import type { Services } from '../../../src/services/Services';
 import { parameters } from '../parameters';
 import { createPreviewDevice } from './createPreviewDevice';
+import { createPreviewFileServices } from './createPreviewFileServices';
+import { createPreviewNotificationServices } from './createPreviewNotificationServices';
+import { createPreviewPhotoServices } from './createPreviewPhotoServices';
+import { createPreviewSyncServices } from './createPreviewSyncServices';
 import { PreviewBilling } from './PreviewBilling';
 import { PreviewClock } from './PreviewClock';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
@@ -22,5 +26,9 @@ export async function createPreviewServices() {
     device: await createPreviewDevice(),
     sharer: new PreviewSharer(),
     storage: new PreviewStorage(),
+    ...(await createPreviewFileServices()),
+    ...(await createPreviewNotificationServices()),
+    ...(await createPreviewPhotoServices()),
+    ...(await createPreviewSyncServices()),
   } satisfies Services;
 }
