@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CuttingFormResult } from '../../../../domain/cuttingForm';
+import { Button } from '../../../../shared/ui/Button';
+import { ConfirmSheet } from '../../../../shared/ui/ConfirmSheet';
+import { Header } from '../../../../shared/ui/Header';
+import { Screen } from '../../../../shared/ui/Screen';
+import type { CuttingForm } from '../../hooks/useCuttingForm';
+import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
+
+interface FormFrameProps {
+  mode: 'new' | 'edit';
+  subtitle?: string;
+  form: CuttingForm;
+  hasChanges: boolean;
+  /** Resolves to false when nothing was stored; the form then stays open with its input. */
+  onSave: (result: CuttingFormResult) => Promise<boolean>;
+  /** Navigates away after a successful save. */
+  onSaved: () => void;
+  children: ReactNode;
+}
+
+/** The header, the Save button and the discard confirmation around the fields. */
+export function FormFrame({
+  mode,
+  subtitle,
+  form,
+  hasChanges,
+  onSave,
+  onSaved,
+  children,
+}: FormFrameProps) {
+  const { t } = useTranslation(['cuttingForm', 'common']);
+  const navigation = useNavigation();
+  const leaveConfirmation = useLeaveConfirmation(hasChanges);
+  // A second tap can arrive before the button renders as busy, or during the exit transition.
+  const hasSaveStartedRef = useRef(false);
+
+  async function saveOnce(result: CuttingFormResult): Promise<void> {
+    if (hasSaveStartedRef.current) {
+      return;
+    }
+    hasSaveStartedRef.current = true;
+    if (!(await onSave(result))) {
+      hasSaveStartedRef.current = false;
+      return;
+    }
+    leaveConfirmation.allowLeave();
+    if (navigation.isFocused()) {
+      onSaved();
+    }
+  }
+
+  return (
+    <Screen
+      isKeyboardAvoiding
+      header={
+        <Header title={t(`${mode}Title`)} subtitle={subtitle} onClose={() => navigation.goBack()} />
+      }
+      footer={
+        <Button
+          label={t('common:save')}
+          isLoading={form.formState.isSubmitting}
+          onPress={() => void form.handleSubmit(saveOnce)()}
+        />
+      }
+    >
+      {children}
+      <ConfirmSheet
+        isDanger
+        isOpen={leaveConfirmation.isConfirmationOpen}
+        title={t(`discard.${mode}Title`)}
+        message={t('discard.message')}
+        confirmLabel={t('discard.confirm')}
+        cancelLabel={t('discard.cancel')}
+        onConfirm={leaveConfirmation.confirmLeave}
+        onClose={leaveConfirmation.cancelLeave}
+      />
+    </Screen>
+  );
+}
