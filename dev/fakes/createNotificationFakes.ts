@@ -1,3 +1,5 @@
+import { FakeNotifier } from './FakeNotifier';
+
 export function createNotificationFakes() {
-  return {};
+  return { notifier: new FakeNotifier() };
 }

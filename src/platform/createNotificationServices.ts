@@ -1,5 +1,6 @@
 import type { NotificationServices } from '../services/NotificationServices';
+import { createNotifeeNotifier } from './notifeeNotifier';
 
 export function createNotificationServices(): NotificationServices {
-  return {};
+  return { notifier: createNotifeeNotifier() };
 }

@@ -1,1 +1,5 @@
-export type NotificationServices = object;
+import type { Notifier } from './Notifier';
+
+export interface NotificationServices {
+  notifier: Notifier;
+}

@@ -1,3 +1,6 @@
+import { useAppSelector } from '../../../store/hooks';
+import { selectDueTaskCount } from '../../../store/reminders/reminderSelectors';
+
 export function useDueTaskCount(): number {
-  return 0;
+  return useAppSelector(selectDueTaskCount);
 }

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+import type { CuttingAggregate } from '../../../domain/aggregate';
+import type { TimeOfDay } from '../../../domain/calendar';
+import { DEFAULT_REMINDERS, type ReminderTemplate } from '../../../domain/defaultReminders';
+import { isLive, type Reminder } from '../../../domain/records';
+import type { ReminderDetails } from '../../../domain/reminderActions';
+import { getTaskName, type Translate } from '../../../i18n/labels';
+import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
+import { Sheet } from '../../../shared/ui/Sheet';
+import { selectPreferences } from '../../../store/documents/documentThunks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { saveReminder } from '../../../store/reminders/reminderThunks';
+import { ReminderForm } from './ReminderForm';
+
+const BLANK_TEMPLATE: ReminderTemplate = { kind: 'custom', title: '', intervalDays: 7 };
+
+/** Suggests the first default task of the method that the cutting lacks, else a custom task. */
+function suggestDetails(
+  { cutting, reminders }: CuttingAggregate,
+  timeOfDay: TimeOfDay,
+): ReminderDetails {
+  const missingTemplate = DEFAULT_REMINDERS[cutting.method].find(
+    ({ kind }) => !reminders.some(reminder => isLive(reminder) && reminder.kind === kind),
+  );
+  return { ...(missingTemplate ?? BLANK_TEMPLATE), timeOfDay };
+}
+
+/** A built-in title is shown translated. */
+function toFormValues(t: Translate, details: ReminderDetails): ReminderDetails {
+  const { kind, title, intervalDays, timeOfDay } = details;
+  return { kind, title: title && getTaskName(t, details), intervalDays, timeOfDay };
+}
+
+interface ReminderFormSheetProps {
+  aggregate: CuttingAggregate;
+  /** The reminder to edit; omit it to add one. */
+  reminder?: Reminder;
+  onClose: () => void;
+}
+
+/** Open while mounted. */
+export function ReminderFormSheet({ aggregate, reminder, onClose }: ReminderFormSheetProps) {
+  const { t } = useTranslation('reminders');
+  const { t: tCommon } = useTranslation();
+  const dispatch = useAppDispatch();
+  const defaultTime = useAppSelector(state => selectPreferences(state).defaultReminderTime);
+  const [reminderId] = useState(() => reminder?.id ?? createUuid());
+  const [storedDetails] = useState(() => reminder ?? suggestDetails(aggregate, defaultTime));
+  const [isDirty, setIsDirty] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const initialValues = toFormValues(tCommon, storedDetails);
+
+  async function saveDetails(values: ReminderDetails): Promise<void> {
+    // An unedited built-in title keeps its untranslated form.
+    const title = values.title === initialValues.title ? storedDetails.title : values.title;
+    const details = { ...values, title };
+    const { status } = await dispatch(saveReminder(aggregate.id, { reminderId, details }));
+    if (status === 'saved') {
+      onClose();
+    }
+  }
+
+  return (
+    <>
+      <Sheet
+        isOpen
+        title={t(reminder ? 'form.editTitle' : 'form.addTitle')}
+        onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      >
+        <ReminderForm
+          initialDetails={initialValues}
+          onDirtyChange={setIsDirty}
+          onSubmit={saveDetails}
+        />
+      </Sheet>
+      <ConfirmSheet
+        isOpen={isConfirmingDiscard}
+        isDanger
+        title={t('form.discardTitle')}
+        message={t('form.discardMessage')}
+        confirmLabel={t('form.discard')}
+        cancelLabel={t('form.keepEditing')}
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+}
