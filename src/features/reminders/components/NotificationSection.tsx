@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../shared/format/useFormatters';
+import { Divider } from '../../../shared/ui/Divider';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { SwitchRow } from '../../../shared/ui/SwitchRow';
 import { TimeField } from '../../../shared/ui/TimeField';
@@ -39,6 +40,7 @@ export function NotificationSection() {
           hasChevron
           onPress={() => void dispatch(changeNotificationPermission())}
         />
+        <Divider />
         <SwitchRow
           icon="cellphone"
           title={t('settings.enabled')}
@@ -47,12 +49,14 @@ export function NotificationSection() {
             void dispatch(updatePreferences({ areNotificationsEnabled: value }))
           }
         />
+        <Divider />
         <TimeField
           icon="clock-outline"
           label={t('settings.defaultTime')}
           value={defaultReminderTime}
           onChange={value => void dispatch(updatePreferences({ defaultReminderTime: value }))}
         />
+        <Divider />
         <ListRow
           icon="beach"
           title={t('holiday.title')}
