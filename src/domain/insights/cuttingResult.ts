@@ -1,0 +1,68 @@
+import type { CuttingAggregate } from '../aggregate';
+import { getDayNumber, toCalendarDate } from '../calendar';
+import { getHistory } from '../events';
+import { memoizeByReference } from '../memoizeByReference';
+import type { Cutting, CuttingEvent, Method } from '../records';
+import { getStageAfterEvent, INITIAL_STAGE, POTTED_STAGE, ROOT_NUBS_STAGE } from '../stages';
+
+export type Verdict = 'rooted' | 'failed';
+
+/**
+ * What one record contributes to the statistics.
+ *
+ * Every statistic weights a record by its `quantity`. A split moves quantity to a new record that
+ * keeps the start and first-roots dates, so the parts sum to the batch and nothing counts twice.
+ * An active cutting has no `verdict`, but counts in the median once it has `firstRoots`.
+ */
+export interface CuttingResult {
+  quantity: number;
+  /** Null when the cutting is left out of success rates. */
+  verdict: Verdict | null;
+  /** The method in use at first roots for a success, and the last method otherwise. */
+  verdictMethod: Method;
+  /** `dayNumber` is the N of the cutting's "Day N", so the start date is day 1. */
+  firstRoots: { dayNumber: number; method: Method } | null;
+}
+
+function getVerdict({ archived, outcome, stage }: Cutting): Verdict | null {
+  if (!archived) {
+    return null;
+  }
+  if (outcome === 'failed') {
+    return 'failed';
+  }
+  return outcome === 'potted' || (outcome === 'given' && stage >= ROOT_NUBS_STAGE)
+    ? 'rooted'
+    : null;
+}
+
+/** Potting proves that roots exist but does not date them, so stage 8 is excluded. */
+function isRootingEvent(event: CuttingEvent): boolean {
+  const stage = getStageAfterEvent(INITIAL_STAGE, event);
+  return stage >= ROOT_NUBS_STAGE && stage < POTTED_STAGE;
+}
+
+function findFirstRoots({ cutting, events }: CuttingAggregate): CuttingResult['firstRoots'] {
+  const history = getHistory(
+    events.filter(event => event.type === 'method_change' || isRootingEvent(event)),
+  );
+  const rootingEvent = history.find(isRootingEvent);
+  if (!rootingEvent) {
+    return null;
+  }
+  const nextMethodChange = history
+    .slice(history.indexOf(rootingEvent))
+    .find(event => event.type === 'method_change');
+  return {
+    dayNumber: getDayNumber(cutting.startDate, toCalendarDate(rootingEvent.at)),
+    method: nextMethodChange?.methodFrom ?? cutting.method,
+  };
+}
+
+export const getCuttingResult = memoizeByReference((aggregate: CuttingAggregate): CuttingResult => {
+  const { quantity, method } = aggregate.cutting;
+  const verdict = getVerdict(aggregate.cutting);
+  const firstRoots = findFirstRoots(aggregate);
+  const verdictMethod = verdict === 'rooted' && firstRoots ? firstRoots.method : method;
+  return { quantity, verdict, verdictMethod, firstRoots };
+});
