@@ -9,6 +9,7 @@ import { Segments } from '../../../../shared/ui/Segments';
 import type { CommitResult } from '../../../../store/library/commitAction';
 import { PhotoTimeline } from '../../../photos/components/PhotoTimeline';
 import { useAddPhotos } from '../../../photos/hooks/useAddPhotos';
+import { ReminderList } from '../../../reminders/components/ReminderList';
 import { DetailMenu } from './DetailMenu';
 import { Journal } from './Journal';
 
@@ -57,6 +58,7 @@ export function CuttingDetail({
         />
       )}
       {segment === 'photos' && <PhotoTimeline aggregate={aggregate} />}
+      {segment === 'reminders' && <ReminderList aggregate={aggregate} />}
       {sheets}
     </Screen>
   );

@@ -20,6 +20,7 @@ import { EventRow } from './EventRow';
 import { FormSheet } from './FormSheet';
 import { Hero } from './Hero';
 import { HistoryEntry } from './HistoryEntry';
+import { JournalReminders } from './JournalReminders';
 import { Lineage } from './Lineage';
 import { OutcomeCard } from './OutcomeCard';
 import { QuickLogGrid } from './QuickLogGrid';
@@ -47,7 +48,7 @@ export function Journal({ aggregate, onAddPhoto, onShowReminders }: JournalProps
       {cutting.archived ? (
         <OutcomeCard cutting={cutting} />
       ) : (
-        null
+        <JournalReminders aggregate={aggregate} onShowReminders={onShowReminders} />
       )}
       <QuickLogGrid aggregate={aggregate} onAddPhoto={onAddPhoto} />
       <StageStepper cutting={cutting} />

@@ -12,7 +12,7 @@ import { Card } from '../../../../shared/ui/Card';
 import { IconBadge } from '../../../../shared/ui/IconBadge';
 import { IconButton } from '../../../../shared/ui/IconButton';
 import { FormSheet } from './FormSheet';
-import { OUTCOME_APPEARANCES } from './outcomeAppearance';
+import { OUTCOME_APPEARANCES } from '../../../archive/outcomeAppearance';
 import { OutcomeForm } from './OutcomeForm';
 
 export function OutcomeCard({ cutting }: { cutting: Cutting }) {

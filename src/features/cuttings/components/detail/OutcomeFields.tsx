@@ -9,7 +9,7 @@ import { ChipRow } from '../../../../shared/ui/ChipRow';
 import { FieldError } from '../../../../shared/ui/FieldError';
 import { FilterChip } from '../../../../shared/ui/FilterChip';
 import { OptionRow } from '../../../../shared/ui/OptionRow';
-import { OUTCOME_APPEARANCES } from './outcomeAppearance';
+import { OUTCOME_APPEARANCES } from '../../../archive/outcomeAppearance';
 import { SheetSection } from './SheetSection';
 
 const SELECTABLE_OUTCOMES = ['potted', 'failed', 'given'] as const;
