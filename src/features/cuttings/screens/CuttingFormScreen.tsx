@@ -7,16 +7,20 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectAggregate } from '../../../store/library/librarySelectors';
 import { EditCuttingForm } from '../components/form/EditCuttingForm';
 import { NewCuttingForm } from '../components/form/NewCuttingForm';
+import { useRestoredDraft } from '../hooks/useRestoredDraft';
 
 export function CuttingFormScreen({ navigation, route }: RootScreenProps<'CuttingForm'>) {
   const { t } = useTranslation('cuttingForm');
-  const { cuttingId, sourceCuttingId = null } = route.params ?? {};
+  const { cuttingId, sourceCuttingId = null, isDraftRestored = false } = route.params ?? {};
+  const draft = useRestoredDraft(isDraftRestored);
   const aggregate = useAppSelector(state =>
     cuttingId ? selectAggregate(state, cuttingId) : undefined,
   );
 
   if (!cuttingId) {
-    return <NewCuttingForm sourceCuttingId={sourceCuttingId} />;
+    return (
+      <NewCuttingForm sourceCuttingId={draft?.sourceCuttingId ?? sourceCuttingId} draft={draft} />
+    );
   }
   if (aggregate) {
     return <EditCuttingForm aggregate={aggregate} />;

@@ -14,16 +14,18 @@ import { SuggestingField } from './SuggestingField';
 
 interface FormFieldsProps {
   form: CuttingForm;
+  banner?: ReactNode;
   photoSection?: ReactNode;
-  methodSuggestion?: ReactNode;
+  hasMethodSuggestion?: boolean;
   reminderSwitch: ReactNode;
 }
 
 /** The scrolling fields that New cutting and Edit share. */
 export function FormFields({
   form,
+  banner,
   photoSection,
-  methodSuggestion,
+  hasMethodSuggestion = false,
   reminderSwitch,
 }: FormFieldsProps) {
   const { t } = useTranslation('cuttingForm');
@@ -33,6 +35,7 @@ export function FormFields({
   return (
     <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.scrollContent}>
       <View ref={contentRef} style={styles.fields}>
+        {banner}
         <View ref={createFieldRef('parentPlant')}>
           <SuggestingField
             control={control}
@@ -41,8 +44,7 @@ export function FormFields({
           />
         </View>
         {photoSection}
-        <MethodSection control={control} />
-        {methodSuggestion}
+        <MethodSection control={control} hasSuggestion={hasMethodSuggestion} />
         <View ref={createFieldRef('startDate')}>
           <Card isPadded={false}>
             <Controller

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { METHODS, type Method } from '../../../../domain/records';
@@ -24,7 +25,7 @@ function getColumnCount({ isTablet, isNarrow, isLargeText, fontScale }: Layout):
   return isNarrow || fontScale > 1 ? 3 : 4;
 }
 
-export function MethodPicker({ value, onChange }: MethodPickerProps) {
+export const MethodPicker = memo(function MethodPicker({ value, onChange }: MethodPickerProps) {
   const { t } = useTranslation(['common', 'cuttingForm']);
   const styles = useStyles();
   const width = `${Math.floor(10_000 / getColumnCount(useLayout())) / 100}%` as const;
@@ -61,7 +62,7 @@ export function MethodPicker({ value, onChange }: MethodPickerProps) {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },

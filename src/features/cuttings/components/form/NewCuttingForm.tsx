@@ -8,21 +8,28 @@ import {
   type CuttingFormResult,
 } from '../../../../domain/cuttingForm';
 import { joinLabels } from '../../../../i18n/labels';
+import { Banner } from '../../../../shared/ui/Banner';
 import { selectToday } from '../../../../store/clock/clockSlice';
 import { selectPreferences, updatePreferences } from '../../../../store/documents/documentThunks';
+import type { NewCuttingDraft } from '../../../../store/documents/draft';
+import { pickPhotosWithDraft } from '../../../../store/documents/draftThunks';
 import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import { createCutting } from '../../../../store/library/cuttingThunks';
 import { selectAggregate } from '../../../../store/library/librarySelectors';
+import { addPhotos, type PhotoSource } from '../../../../store/photos/photoThunks';
 import { useCuttingForm } from '../../hooks/useCuttingForm';
 import { FormFields } from './FormFields';
 import { FormFrame } from './FormFrame';
+import { PhotoSection } from './PhotoSection';
 import { ReminderSwitch } from './ReminderSwitch';
 
 interface NewCuttingFormProps {
   sourceCuttingId: string | null;
+  /** Input that was recovered after the app was killed. */
+  draft: NewCuttingDraft | null;
 }
 
-export function NewCuttingForm({ sourceCuttingId }: NewCuttingFormProps) {
+export function NewCuttingForm({ sourceCuttingId, draft }: NewCuttingFormProps) {
   const { t } = useTranslation('cuttingForm');
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -32,9 +39,18 @@ export function NewCuttingForm({ sourceCuttingId }: NewCuttingFormProps) {
     sourceCuttingId ? selectAggregate(state, sourceCuttingId)?.cutting : undefined,
   );
   const [cuttingId] = useState(() => createUuid());
-  const form = useCuttingForm(
-    source ? createValuesFromSource(source, today) : createBlankValues(lastMethod, today),
-  );
+  const [photos, setPhotos] = useState(draft?.photos ?? []);
+  const prefilledValues = source
+    ? createValuesFromSource(source, today)
+    : createBlankValues(lastMethod, today);
+  const form = useCuttingForm(draft?.values ?? prefilledValues);
+
+  async function attachPhotos(photoSource: PhotoSource): Promise<void> {
+    const pickedPhotos = await dispatch(
+      pickPhotosWithDraft(photoSource, { values: form.getValues(), sourceCuttingId, photos }),
+    );
+    setPhotos(currentPhotos => [...currentPhotos, ...pickedPhotos]);
+  }
 
   async function saveCutting({ hasDefaultReminders, ...details }: CuttingFormResult) {
     const reminderTime = hasDefaultReminders ? defaultReminderTime : null;
@@ -47,6 +63,7 @@ export function NewCuttingForm({ sourceCuttingId }: NewCuttingFormProps) {
     if (details.method !== lastMethod) {
       void dispatch(updatePreferences({ lastMethod: details.method }));
     }
+    void dispatch(addPhotos(cuttingId, photos));
     return true;
   }
 
@@ -55,11 +72,23 @@ export function NewCuttingForm({ sourceCuttingId }: NewCuttingFormProps) {
       mode="new"
       subtitle={source && t('takenFrom', { name: joinLabels(source.parentPlant, source.label) })}
       form={form}
-      hasChanges={form.formState.isDirty}
+      hasChanges={form.formState.isDirty || photos.length > 0 || draft !== null}
       onSave={saveCutting}
       onSaved={() => navigation.dispatch(StackActions.replace('CuttingDetail', { cuttingId }))}
     >
-      <FormFields form={form} reminderSwitch={<ReminderSwitch control={form.control} />} />
+      <FormFields
+        form={form}
+        hasMethodSuggestion
+        banner={draft && <Banner message={t('draftRestored')} />}
+        photoSection={
+          <PhotoSection
+            photos={photos}
+            onPick={attachPhotos}
+            onRemove={removedPhoto => setPhotos(photos.filter(photo => photo !== removedPhoto))}
+          />
+        }
+        reminderSwitch={<ReminderSwitch control={form.control} />}
+      />
     </FormFrame>
   );
 }
