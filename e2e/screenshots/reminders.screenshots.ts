@@ -1,0 +1,98 @@
+import type { Page } from '@playwright/test';
+import { test } from '../support/test';
+
+const DEMO_PARAMETERS = { sample: 'demo', now: '2027-03-10T08:00' };
+
+function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name }).first().click();
+}
+
+function clickTab(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}
+
+async function openReminderList(page: Page): Promise<void> {
+  await clickTab(page, /^Tasks/);
+  await clickButton(page, /^Golden pothos Water change/);
+  await clickButton(page, 'Edit reminders');
+}
+
+test('tasks', async ({ page, openApp, captureScreenshot }) => {
+  await openApp(DEMO_PARAMETERS);
+  await clickTab(page, /^Tasks/);
+  await captureScreenshot('tasks');
+
+  await clickButton(page, /^Golden pothos Water change/);
+  await captureScreenshot('tasks-menu');
+  await clickButton(page, 'Close');
+
+  await clickButton(page, /^Location/);
+  await captureScreenshot('tasks-location-filter');
+  await page.getByRole('radio', { name: 'Bedroom window' }).click();
+  await clickTab(page, 'Overdue');
+  await captureScreenshot('tasks-no-match');
+  await clickButton(page, 'Clear filters');
+
+  await clickTab(page, 'All');
+  await clickButton(page, /^Mark these/);
+  await captureScreenshot('tasks-completed');
+  await clickTab(page, 'Overdue');
+  await captureScreenshot('tasks-nothing-overdue');
+});
+
+test('calendar and vacation pause', async ({ page, openApp, captureScreenshot }) => {
+  await openApp(DEMO_PARAMETERS);
+  await clickTab(page, /^Tasks/);
+  await clickButton(page, 'Show calendar');
+  await captureScreenshot('tasks-calendar');
+  await clickButton(page, 'Show list');
+
+  await clickButton(page, 'Vacation pause');
+  await captureScreenshot('tasks-pause-sheet');
+  await clickButton(page, 'Pause reminders');
+  await captureScreenshot('tasks-paused');
+});
+
+test('no tasks', async ({ page, openApp, captureScreenshot }) => {
+  await openApp();
+  await clickTab(page, /^Tasks/);
+  await captureScreenshot('tasks-empty');
+});
+
+test('reminders of a cutting', async ({ page, openApp, captureScreenshot }) => {
+  await openApp(DEMO_PARAMETERS);
+  await openReminderList(page);
+  await clickButton(page, 'Pause: Root check');
+  await captureScreenshot('reminders');
+
+  await clickButton(page, 'Add reminder');
+  await captureScreenshot('reminders-form');
+  await page.getByRole('textbox', { name: 'Title' }).fill('W'.repeat(41));
+  await page.getByRole('textbox', { name: 'Interval in days' }).fill('61');
+  await captureScreenshot('reminders-form-errors');
+  await clickButton(page, 'Close');
+  await captureScreenshot('reminders-discard');
+  await clickButton(page, 'Discard');
+
+  await clickButton(page, 'Delete: Root check');
+  await clickButton(page, 'Delete: Water change');
+  await captureScreenshot('reminders-empty');
+});
+
+test('denied permission and long names', async ({ page, openApp, captureScreenshot }) => {
+  await openApp(DEMO_PARAMETERS);
+  await page.evaluate(() => {
+    const { services, store } = window.preview;
+    services.notifier.setPermission('denied');
+    services.device.emitResume();
+    const longName = 'Philodendron hederaceum Brasil from the long vine by a window'.slice(0, 60);
+    const payload = store.getState().library.aggregates.map(aggregate => ({
+      ...aggregate,
+      cutting: { ...aggregate.cutting, parentPlant: longName, label: longName },
+    }));
+    store.dispatch({ type: 'library/aggregatesStored', payload });
+  });
+  await clickTab(page, /^Tasks/);
+  await clickButton(page, 'Allow notifications');
+  await captureScreenshot('tasks-denied-long-names');
+});

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import type { CalendarDate } from '../../../domain/calendar';
+import type { Task } from '../../../domain/tasks';
+import { getCuttingName, getCuttingQualifier, getTaskName } from '../../../i18n/labels';
+import { EVENT_APPEARANCES } from '../../../shared/eventAppearance';
+import { useFormatters } from '../../../shared/format/useFormatters';
+import { AppText } from '../../../shared/ui/AppText';
+import { TaskPill } from '../../../shared/ui/TaskPill';
+import type { TaskItem } from '../taskListItems';
+import { DoneButton } from './DoneButton';
+import { DueText } from './DueText';
+
+interface TaskRowProps {
+  item: TaskItem;
+  today: CalendarDate;
+  onPress: (task: Task) => void;
+  onDonePress: (tasks: readonly Task[]) => void;
+}
+
+export function TaskRow({ item: { task, status }, today, onPress, onDonePress }: TaskRowProps) {
+  const { t } = useTranslation();
+  const { t: tReminders } = useTranslation('reminders');
+  const { formatTime } = useFormatters();
+  const { cutting, reminder, dueDate } = task;
+  const isCompleted = status === 'completed';
+
+  function renderStatus() {
+    if (isCompleted) {
+      return (
+        <AppText variant="secondaryStrong" color="accent">
+          {tReminders('doneToday')}
+        </AppText>
+      );
+    }
+    return status === 'open' && dueDate < today ? (
+      <DueText dueDate={dueDate} today={today} />
+    ) : (
+      <AppText variant="secondaryStrong">{formatTime(reminder.timeOfDay)}</AppText>
+    );
+  }
+
+  return (
+    <TaskPill
+      icon={EVENT_APPEARANCES[reminder.kind].icon}
+      tint={isCompleted ? 'textSecondary' : EVENT_APPEARANCES[reminder.kind].tint}
+      title={getCuttingName(t, cutting)}
+      subtitle={
+        <>
+          {getTaskName(t, reminder)}
+          {' · '}
+          {renderStatus()}
+        </>
+      }
+      detail={getCuttingQualifier(cutting)}
+      onPress={() => onPress(task)}
+      trailing={
+        status !== 'recurrence' && (
+          <DoneButton cutting={cutting} reminder={reminder} onPress={() => onDonePress([task])} />
+        )
+      }
+    />
+  );
+}
