@@ -10,7 +10,6 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
-  ...jest.requireActual<object>('./bottomSheetMock'),
 }));
 
 setUpTests();

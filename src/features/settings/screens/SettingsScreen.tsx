@@ -1,3 +1,33 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { Header } from '../../../shared/ui/Header';
+import { Screen } from '../../../shared/ui/Screen';
+import { ScreenScrollView } from '../../../shared/ui/ScreenScrollView';
+import { BackupRows } from '../../backup/components/BackupRows';
+import { PurchaseSection } from '../../purchase/components/PurchaseSection';
+import { NotificationSection } from '../../reminders/components/NotificationSection';
+import { AboutSection } from '../components/AboutSection';
+import { AppearanceSection } from '../components/AppearanceSection';
+import { SettingsSection } from '../components/SettingsSection';
+
 export function SettingsScreen() {
-  return null;
+  const { t } = useTranslation(['settings', 'app']);
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+
+  return (
+    <Screen header={<Header title={t('app:tabs.Settings')} />}>
+      <ScreenScrollView ref={scrollViewRef}>
+        <PurchaseSection />
+        <NotificationSection />
+        <AppearanceSection />
+        <SettingsSection title={t('yourData')}>
+          <BackupRows />
+        </SettingsSection>
+        <AboutSection />
+      </ScreenScrollView>
+    </Screen>
+  );
 }

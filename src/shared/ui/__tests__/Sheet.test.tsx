@@ -8,11 +8,6 @@ import { MenuSheet } from '../MenuSheet';
 import { OptionSheet } from '../OptionSheet';
 import { Sheet } from '../Sheet';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
-}));
-
 function createSheet(title: string, isOpen: boolean, onClose = jest.fn()) {
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>
