@@ -80,7 +80,7 @@ export function ArchiveScreen() {
           />
         ) : (
           <EmptyState
-            illustration={<CuttingIllustration method="soil" stage={8} seed="monstera" />}
+            illustration={<CuttingIllustration method="soil" stage={8} seed="pilea" />}
             title={t('empty.title')}
             message={t('empty.message')}
           />

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { getDayNumber, type CalendarDate } from '../../../domain/calendar';
 import { isLive, type Reminder } from '../../../domain/records';
-import { findNextReminder, getDueStatus, isDue } from '../../../domain/reminderSchedule';
+import { findNextReminder } from '../../../domain/reminderSchedule';
+import { getEffectiveDueDate } from '../../../domain/tasks';
 import {
   getCuttingName,
   getCuttingQualifier,
@@ -16,6 +17,7 @@ import type { IconName } from '../../../shared/ui/Icon';
 import { selectToday } from '../../../store/clock/clockSlice';
 import { useAppSelector } from '../../../store/hooks';
 import { selectAggregate } from '../../../store/library/librarySelectors';
+import { selectStoredResumeDate } from '../../../store/reminders/reminderSelectors';
 
 export interface TaskSummary {
   icon: IconName;
@@ -23,15 +25,32 @@ export interface TaskSummary {
   title: string;
   /** Null when no reminder is scheduled. */
   dueLabel: string | null;
+  /** The reminder that Done completes; null unless it is due. */
+  dueReminder: Reminder | null;
 }
 
-function summarizeReminder(t: Translate, reminder: Reminder, today: CalendarDate): TaskSummary {
+function summarizeReminder(
+  t: Translate,
+  reminder: Reminder,
+  dueDate: CalendarDate,
+  today: CalendarDate,
+): TaskSummary {
   const title = getTaskName(t, reminder);
-  if (getDueStatus(reminder, today) === 'overdue') {
-    return { icon: 'alert-circle', tint: 'danger', title, dueLabel: t('overdue') };
+  if (dueDate < today) {
+    return {
+      icon: 'alert-circle',
+      tint: 'danger',
+      title,
+      dueLabel: t('overdue'),
+      dueReminder: reminder,
+    };
   }
-  const dueLabel = getDueLabel(t, reminder.nextDueDate, today);
-  return { ...EVENT_APPEARANCES[reminder.kind], title, dueLabel };
+  return {
+    ...EVENT_APPEARANCES[reminder.kind],
+    title,
+    dueLabel: getDueLabel(t, dueDate, today),
+    dueReminder: dueDate === today ? reminder : null,
+  };
 }
 
 /** What a Home card or row shows; null once the cutting is deleted. */
@@ -40,6 +59,7 @@ export function useCuttingSummary(cuttingId: string) {
   const { t: tHome } = useTranslation('home');
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
+  const resumeDate = useAppSelector(selectStoredResumeDate);
   const aggregate = useAppSelector(state => selectAggregate(state, cuttingId));
   if (!aggregate) {
     return null;
@@ -48,12 +68,13 @@ export function useCuttingSummary(cuttingId: string) {
   const { cutting, reminders } = aggregate;
   const nextReminder = findNextReminder(reminders);
   const task: TaskSummary = nextReminder
-    ? summarizeReminder(t, nextReminder, today)
+    ? summarizeReminder(t, nextReminder, getEffectiveDueDate(nextReminder, resumeDate), today)
     : {
         icon: 'bell-off-outline',
         tint: 'textSecondary',
         title: tHome(reminders.some(isLive) ? 'remindersPaused' : 'noReminders'),
         dueLabel: null,
+        dueReminder: null,
       };
   const labels = {
     name: getCuttingName(t, cutting),
@@ -67,7 +88,6 @@ export function useCuttingSummary(cuttingId: string) {
     aggregate,
     labels,
     task,
-    dueReminder: nextReminder && isDue(nextReminder, today) ? nextReminder : null,
     accessibilityLabel: [...Object.values(labels), task.title, task.dueLabel]
       .filter(Boolean)
       .join(', '),

@@ -10,6 +10,7 @@ import { ArchiveMatchesLink } from '../components/list/ArchiveMatchesLink';
 import { CuttingCard } from '../components/list/CuttingCard';
 import { CuttingList } from '../components/list/CuttingList';
 import { CuttingRow } from '../components/list/CuttingRow';
+import { HomeBanners } from '../components/list/HomeBanners';
 import { HomeEmptyState } from '../components/list/HomeEmptyState';
 import { HomeHeader } from '../components/list/HomeHeader';
 import { NoResults } from '../components/list/NoResults';
@@ -44,6 +45,7 @@ export function HomeScreen() {
           Item={layout === 'grid' ? CuttingCard : CuttingRow}
           columnCount={layout === 'grid' ? columnCount : rowColumnCount}
           filter={filter}
+          header={search.isOpen ? undefined : <HomeBanners />}
           footer={<ArchiveMatchesLink query={filter.query} />}
           emptyState={<NoResults search={search} />}
         />

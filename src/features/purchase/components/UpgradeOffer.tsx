@@ -37,7 +37,7 @@ export function UpgradeOffer() {
             <CuttingIllustration method="water" stage={6} />
           </View>
           <View style={styles.tile}>
-            <CuttingIllustration method="soil" stage={8} seed="monstera" />
+            <CuttingIllustration method="soil" stage={8} seed="pilea" />
           </View>
         </View>
       )}

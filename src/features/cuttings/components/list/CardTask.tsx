@@ -7,20 +7,15 @@ import { IconLabel } from './IconLabel';
 
 export const CARD_TASK_MARGIN = 6;
 
-interface CardTaskProps {
-  task: TaskSummary;
-  /** Reserves space for the Done button, which is a sibling of the card's own button. */
-  hasDoneButton: boolean;
-}
-
-/** The next task, at the bottom of a card, tinted by its type. */
-export function CardTask({ task: { icon, tint, title, dueLabel }, hasDoneButton }: CardTaskProps) {
+/** The next task, at the bottom of a card. */
+export function CardTask({ task }: { task: TaskSummary }) {
+  const { icon, tint, title, dueLabel, dueReminder } = task;
   const styles = useStyles();
-  const { tints } = useTheme();
+  const { colors, tints, isDark } = useTheme();
+  // Red and yellow tints turn brown on the dark theme's green surface.
+  const backgroundColor = isDark ? colors.surfaceRaised : tints[tint];
   return (
-    <View
-      style={[styles.task, hasDoneButton && styles.besideButton, { backgroundColor: tints[tint] }]}
-    >
+    <View style={[styles.task, dueReminder && styles.besideButton, { backgroundColor }]}>
       {dueLabel !== null && (
         <AppText variant="secondary" numberOfLines={2}>
           {title}
@@ -42,5 +37,6 @@ const useStyles = createStyles(({ spacing, radii, sizes }) => ({
     paddingRight: spacing.sm,
     borderRadius: radii.card - CARD_TASK_MARGIN,
   },
+  // Reserves space for the Done button, which is a sibling of the card's own button.
   besideButton: { paddingRight: sizes.touchTarget + spacing.xs },
 }));

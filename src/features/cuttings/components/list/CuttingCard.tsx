@@ -4,7 +4,8 @@ import { createStyles } from '../../../../shared/theme/createStyles';
 import { AppPressable } from '../../../../shared/ui/AppPressable';
 import { AppText } from '../../../../shared/ui/AppText';
 import { Chip } from '../../../../shared/ui/Chip';
-import { CuttingIllustration } from '../../../../shared/illustration/CuttingIllustration';
+import { CuttingCover } from '../../../photos/components/CuttingCover';
+import { DoneButton } from '../../../reminders/components/DoneButton';
 import { useCuttingSummary } from '../../hooks/useCuttingSummary';
 import { CARD_TASK_MARGIN, CardTask } from './CardTask';
 
@@ -17,7 +18,8 @@ export const CuttingCard = memo(function CuttingCard({ cuttingId }: { cuttingId:
   if (!summary) {
     return null;
   }
-  const { aggregate, labels, task, dueReminder } = summary;
+  const { aggregate, labels, task } = summary;
+  const { dueReminder } = task;
 
   return (
     <View style={styles.card}>
@@ -27,7 +29,7 @@ export const CuttingCard = memo(function CuttingCard({ cuttingId }: { cuttingId:
         style={styles.button}
       >
         <View style={styles.cover}>
-          <CuttingIllustration method={aggregate.cutting.method} stage={aggregate.cutting.stage} />
+          <CuttingCover aggregate={aggregate} />
           <View style={styles.dayBadge}>
             <AppText variant="secondaryStrong" color="onPhotoLabel">
               {labels.day}
@@ -52,11 +54,11 @@ export const CuttingCard = memo(function CuttingCard({ cuttingId }: { cuttingId:
             <Chip label={labels.stage} />
           </View>
         </View>
-        <CardTask task={task} hasDoneButton={dueReminder !== null} />
+        <CardTask task={task} />
       </AppPressable>
       {dueReminder && (
         <View style={styles.doneButton}>
-          
+          <DoneButton cutting={aggregate.cutting} reminder={dueReminder} />
         </View>
       )}
     </View>

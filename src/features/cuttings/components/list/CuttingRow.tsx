@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { joinLabels } from '../../../../i18n/labels';
+import { DoneButton } from '../../../reminders/components/DoneButton';
 import { useCuttingSummary } from '../../hooks/useCuttingSummary';
 import { ChipLine } from './ChipLine';
 import { CuttingRowFrame } from './CuttingRowFrame';
@@ -10,7 +11,8 @@ export const CuttingRow = memo(function CuttingRow({ cuttingId }: { cuttingId: s
   if (!summary) {
     return null;
   }
-  const { aggregate, labels, task, dueReminder } = summary;
+  const { aggregate, labels, task } = summary;
+  const { dueReminder } = task;
 
   return (
     <CuttingRowFrame
@@ -19,7 +21,7 @@ export const CuttingRow = memo(function CuttingRow({ cuttingId }: { cuttingId: s
       qualifier={labels.qualifier}
       accessibilityLabel={summary.accessibilityLabel}
       onPress={summary.openDetail}
-      trailing={dueReminder && null}
+      trailing={dueReminder && <DoneButton cutting={aggregate.cutting} reminder={dueReminder} />}
     >
       <ChipLine chip={{ label: labels.stage }} text={joinLabels(labels.day, labels.method)} />
       <IconLabel icon={task.icon} color={task.tint} label={joinLabels(task.title, task.dueLabel)} />

@@ -6,7 +6,7 @@ import { createStyles } from '../../../../shared/theme/createStyles';
 import { AppPressable } from '../../../../shared/ui/AppPressable';
 import { AppText } from '../../../../shared/ui/AppText';
 import { Card } from '../../../../shared/ui/Card';
-import { CuttingIllustration } from '../../../../shared/illustration/CuttingIllustration';
+import { CuttingCover } from '../../../photos/components/CuttingCover';
 
 interface CuttingRowFrameProps {
   aggregate: CuttingAggregate;
@@ -37,7 +37,7 @@ export function CuttingRowFrame({
     <Card isPadded={false} style={styles.row}>
       <AppPressable aria-label={accessibilityLabel} onPress={onPress} style={styles.button}>
         <View style={[styles.cover, (isNarrow || isLargeText) && styles.smallCover]}>
-          <CuttingIllustration method={aggregate.cutting.method} stage={aggregate.cutting.stage} />
+          <CuttingCover aggregate={aggregate} />
         </View>
         <View style={styles.texts}>
           <AppText variant="bodyStrong" numberOfLines={2}>

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { CuttingIllustration } from '../../../../shared/illustration/CuttingIllustration';
+import { spacing } from '../../../../shared/theme/tokens';
 import { EmptyState } from '../../../../shared/ui/EmptyState';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectArchivedAggregates } from '../../../../store/library/librarySelectors';
 import { useStartCutting } from '../../hooks/useStartCutting';
+import { HomeBanners } from './HomeBanners';
 
 export function HomeEmptyState() {
   const { t } = useTranslation('home');
@@ -12,11 +15,20 @@ export function HomeEmptyState() {
     selectArchivedAggregates(state).length > 0 ? 'allArchived' : 'empty',
   );
   return (
-    <EmptyState
-      illustration={<CuttingIllustration method="water" stage={6} />}
-      title={t(`${variant}.title`)}
-      message={t(`${variant}.message`)}
-      action={{ icon: 'plus', label: t(`${variant}.action`), onPress: () => startCutting() }}
-    />
+    <>
+      <View style={styles.banners}>
+        <HomeBanners />
+      </View>
+      <EmptyState
+        illustration={<CuttingIllustration method="water" stage={6} />}
+        title={t(`${variant}.title`)}
+        message={t(`${variant}.message`)}
+        action={{ icon: 'plus', label: t(`${variant}.action`), onPress: () => startCutting() }}
+      />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  banners: { paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+});
