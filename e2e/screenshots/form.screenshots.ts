@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from '../support/test';
+import { expect, reloadApp, test } from '../support/test';
 
 const LONG_NAME = 'Philodendron hederaceum var. oxycardium Brasil silver stripe';
 
@@ -25,7 +25,6 @@ test('first cutting', async ({ page, openApp, captureScreenshot }) => {
   await captureScreenshot('form-name-error');
 
   await getField(page, 'Parent plant').fill(LONG_NAME);
-  await pressButton(page, 'More details');
   await pressButton(page, 'Save');
   await expect(page.getByText('Enter a number from 1 to 999.')).toBeInViewport();
   await captureScreenshot('form-details-error');
@@ -42,6 +41,11 @@ test('new cutting with history', async ({ page, openApp, captureScreenshot }) =>
   await pressButton(page, 'Use Golden pothos');
   await page.getByRole('radio', { name: 'Air layering' }).click();
   await captureScreenshot('form-method-suggestion');
+
+  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Take photo');
+  await expect(page.getByRole('button', { name: 'Remove photo 2' })).toBeVisible();
+  await captureScreenshot('form-photos');
 });
 
 test('edit', async ({ page, openApp, captureScreenshot }) => {
@@ -51,4 +55,18 @@ test('edit', async ({ page, openApp, captureScreenshot }) => {
   await pressButton(page, 'Edit');
   await page.getByRole('radio', { name: 'Soil' }).click();
   await captureScreenshot('form-edit');
+});
+
+test('restored draft', async ({ page, openApp, captureScreenshot }) => {
+  await openApp();
+  await pressButton(page, 'Add your first cutting');
+  await getField(page, 'Parent plant').fill('Hoya carnosa');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose a photo');
+  await fileChooser;
+
+  await reloadApp(page);
+
+  await expect(getField(page, 'Parent plant')).toHaveValue('Hoya carnosa');
+  await captureScreenshot('form-restored-draft');
 });

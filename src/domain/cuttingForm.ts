@@ -41,7 +41,10 @@ export function createCuttingFormSchema(
     ),
     label: nameSchema.transform(toOptionalText),
     notes: noteSchema.transform(toOptionalText),
-    quantity: z.number({ message: messages.quantityOutOfRange }).int().min(1).max(LIMITS.quantity),
+    quantity: z
+      .number({ message: messages.quantityOutOfRange })
+      .min(1, messages.quantityOutOfRange)
+      .max(LIMITS.quantity, messages.quantityOutOfRange),
     location: nameSchema.transform(toOptionalText),
   });
 }

@@ -2,7 +2,7 @@ import type { CuttingAggregate } from '../aggregate';
 import { getDayNumber, toCalendarDate } from '../calendar';
 import { getHistory } from '../events';
 import { memoizeByReference } from '../memoizeByReference';
-import type { Cutting, CuttingEvent, Method } from '../records';
+import type { Cutting, CuttingEvent, EventType, Method } from '../records';
 import { getStageAfterEvent, INITIAL_STAGE, POTTED_STAGE, ROOT_NUBS_STAGE } from '../stages';
 
 export type Verdict = 'rooted' | 'failed';
@@ -24,6 +24,14 @@ export interface CuttingResult {
   firstRoots: { dayNumber: number; method: Method } | null;
 }
 
+/** Filtering by type first keeps routine care events, most of a history, out of the sort. */
+const RELEVANT_EVENT_TYPES = new Set<EventType>([
+  'first_roots',
+  'ready_to_pot',
+  'stage_change',
+  'method_change',
+]);
+
 function getVerdict({ archived, outcome, stage }: Cutting): Verdict | null {
   if (!archived) {
     return null;
@@ -43,9 +51,7 @@ function isRootingEvent(event: CuttingEvent): boolean {
 }
 
 function findFirstRoots({ cutting, events }: CuttingAggregate): CuttingResult['firstRoots'] {
-  const history = getHistory(
-    events.filter(event => event.type === 'method_change' || isRootingEvent(event)),
-  );
+  const history = getHistory(events.filter(event => RELEVANT_EVENT_TYPES.has(event.type)));
   const rootingEvent = history.find(isRootingEvent);
   if (!rootingEvent) {
     return null;

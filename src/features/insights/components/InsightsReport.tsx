@@ -1,7 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { memo, useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import type { Insights } from '../../../domain/insights/computeInsights';
 import { hasResults } from '../../../domain/insights/statistics';
 import { ScreenScrollView } from '../../../shared/ui/ScreenScrollView';
 import { useInsights } from '../hooks/useInsights';
@@ -13,16 +14,10 @@ import { PlantChart } from './PlantChart';
 import { StatisticsRow } from './StatisticsRow';
 import { SummaryTiles } from './SummaryTiles';
 
-export function InsightsReport() {
+const Charts = memo(function Charts({ insights }: { insights: Insights }) {
   const { t } = useTranslation(['insights', 'common']);
-  const insights = useInsights();
-  const scrollViewRef = useRef<ScrollView>(null);
-  useScrollToTop(scrollViewRef);
-
   return (
-    <ScreenScrollView ref={scrollViewRef}>
-      <SummaryTiles statistics={insights.overall} />
-      <HighlightCard insights={insights} />
+    <>
       {hasResults(insights.overall) && (
         <>
           <ChartCard title={t('byMethod')}>
@@ -43,6 +38,22 @@ export function InsightsReport() {
       )}
       <MonthChart months={insights.months} />
       {insights.failures.length > 0 && <FailureChart failures={insights.failures} />}
+    </>
+  );
+});
+
+export function InsightsReport() {
+  const insights = useInsights();
+  // The charts render in an interruptible pass, so they do not delay the tab's first frame.
+  const chartInsights = useDeferredValue<Insights | null>(insights, null);
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+
+  return (
+    <ScreenScrollView ref={scrollViewRef}>
+      <SummaryTiles statistics={insights.overall} />
+      <HighlightCard insights={insights} />
+      {chartInsights && <Charts insights={chartInsights} />}
     </ScreenScrollView>
   );
 }
