@@ -5,14 +5,16 @@ import { i18n } from '../../i18n/i18n';
 import type { PhotoSource, PickedPhoto } from '../../services/PhotoPicker';
 import { logDiagnostic } from '../documents/logDiagnostic';
 import { showNotice } from '../feedback/feedbackThunks';
-import { createCuttingThunk } from '../library/commitAction';
+import { runUndoableAction } from '../feedback/undoThunks';
+import { createCuttingThunk, type CommitThunk } from '../library/commitAction';
 import type { AppThunk } from '../types';
 import { fetchPhotoUrl } from './photoFileThunks';
+import { offerEarlierStartDate } from './startDateOffer';
 
 export type { PhotoSource, PickedPhoto };
 export { addPhotos } from './addPhotos';
 
-export const changePhotoTime = createCuttingThunk(photoActions.changePhotoTime);
+const changePhotoTime = createCuttingThunk(photoActions.changePhotoTime);
 export const setCoverPhoto = createCuttingThunk(photoActions.setCoverPhoto);
 
 /** Resolves to no photos when the user cancels, or after telling the user why the picker failed. */
@@ -33,6 +35,20 @@ export function pickPhotos(source: PhotoSource): AppThunk<Promise<PickedPhoto[]>
       dispatch(showNotice(i18n.t(`pickFailure.${key}`, { ns: 'photos' }), 'error'));
     }
     return [];
+  };
+}
+
+/** Redates a photo with Undo, and offers to move the start date if the photo now precedes it. */
+export function correctPhotoTime({ id, cuttingId }: Photo, takenAt: number): CommitThunk {
+  return async dispatch => {
+    const action = changePhotoTime(cuttingId, { photoId: id, takenAt });
+    const result = await dispatch(
+      runUndoableAction(action, i18n.t('dateChanged', { ns: 'photos' })),
+    );
+    if (result.changes.length > 0) {
+      dispatch(offerEarlierStartDate(cuttingId, [id]));
+    }
+    return result;
   };
 }
 

@@ -1,0 +1,15 @@
+import type { TimelineEntry } from '../../../domain/photoTimeline';
+import { AppText, type AppTextProps } from '../../../shared/ui/AppText';
+import { usePhotoCaption } from '../hooks/usePhotoCaption';
+
+/** A caption takes its room from the photo, so it grows less than other text. */
+export const CAPTION_MAX_FONT_SCALE = 1.5;
+
+export function PhotoCaption({ entry, ...textProps }: { entry: TimelineEntry } & AppTextProps) {
+  const caption = usePhotoCaption(entry);
+  return (
+    <AppText variant="bodyStrong" maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE} {...textProps}>
+      {caption}
+    </AppText>
+  );
+}

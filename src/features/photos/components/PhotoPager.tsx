@@ -1,0 +1,87 @@
+import { useCallback, useEffect, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { scheduleOnRN } from 'react-native-worklets';
+import {
+  fitContainer,
+  Gallery,
+  type GalleryRefType,
+  type VerticalPullOptions,
+} from 'react-native-zoom-toolkit';
+import type { TimelineEntry } from '../../../domain/photoTimeline';
+import { spacing } from '../../../shared/theme/tokens';
+import { PhotoImage } from './PhotoImage';
+
+/** How far a photo is dragged up or down, in points, before releasing it closes the viewer. */
+const CLOSE_DISTANCE = 110;
+
+interface PhotoPagerProps {
+  entries: TimelineEntry[];
+  selectedIndex: number;
+  onSelectIndex: (index: number) => void;
+  onTap: () => void;
+  onDragClose: () => void;
+}
+
+/** Fills the window. Swipes between photos, zooms by pinch or double tap, and drags to close. */
+export function PhotoPager({
+  entries,
+  selectedIndex,
+  onSelectIndex,
+  onTap,
+  onDragClose,
+}: PhotoPagerProps) {
+  const galleryRef = useRef<GalleryRefType>(null);
+  const shownIndex = useRef(selectedIndex);
+  const { width, height } = useWindowDimensions();
+
+  useEffect(() => {
+    if (selectedIndex !== shownIndex.current) {
+      shownIndex.current = selectedIndex;
+      galleryRef.current?.setIndex(selectedIndex);
+    }
+  }, [selectedIndex]);
+
+  function handleIndexChange(index: number): void {
+    if (index !== shownIndex.current) {
+      shownIndex.current = index;
+      onSelectIndex(index);
+    }
+  }
+
+  const handleVerticalPull = useCallback(
+    ({ translateY, released }: VerticalPullOptions) => {
+      'worklet';
+      if (released && Math.abs(translateY) > CLOSE_DISTANCE) {
+        scheduleOnRN(onDragClose);
+      }
+    },
+    [onDragClose],
+  );
+
+  const renderPhoto = useCallback(
+    ({ photo }: TimelineEntry) => (
+      <View style={fitContainer(photo.width / photo.height, { width, height })}>
+        <PhotoImage photo={photo} size="full" />
+      </View>
+    ),
+    [width, height],
+  );
+
+  return (
+    <View testID="photo-pager" style={StyleSheet.absoluteFill}>
+      <Gallery
+        ref={galleryRef}
+        data={entries}
+        keyExtractor={entry => entry.photo.id}
+        renderItem={renderPhoto}
+        initialIndex={selectedIndex}
+        gap={spacing.lg}
+        windowSize={3}
+        tapOnEdgeToItem={false}
+        onIndexChange={handleIndexChange}
+        onTap={onTap}
+        onVerticalPull={handleVerticalPull}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+/** Resolves to the delay in milliseconds until the next run, or to null when none is needed. */
+type RunJob = () => Promise<number | null>;
+
+/** Runs a job on a timer, one run at a time. A request during a run causes one more run. */
+export class BackgroundJob {
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private isRunning = false;
+  private isRunRequested = false;
+  private isStopped = false;
+
+  /** `runJob` must not reject. */
+  constructor(private readonly runJob: RunJob) {}
+
+  requestRun(): void {
+    if (this.isRunning) {
+      this.isRunRequested = true;
+    } else {
+      this.scheduleRun(0);
+    }
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.timer);
+  }
+
+  private scheduleRun(delayMs: number): void {
+    clearTimeout(this.timer);
+    if (!this.isStopped) {
+      this.timer = setTimeout(() => void this.executeRun(), delayMs);
+    }
+  }
+
+  private async executeRun(): Promise<void> {
+    this.isRunning = true;
+    this.isRunRequested = false;
+    const requestedDelayMs = await this.runJob();
+    this.isRunning = false;
+    const delayMs = this.isRunRequested ? 0 : requestedDelayMs;
+    if (delayMs !== null) {
+      this.scheduleRun(delayMs);
+    }
+  }
+}
