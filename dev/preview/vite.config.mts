@@ -2,6 +2,7 @@ import { transformAsync } from '@babel/core';
 import path from 'node:path';
 import { defineConfig, type Plugin } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
+import { createMediaDirectoryPlugin } from './mediaDirectoryPlugin';
 
 const projectRoot = path.resolve(import.meta.dirname, '../..');
 const port = Number(process.env.PREVIEW_PORT ?? 5173);
@@ -66,7 +67,7 @@ export default defineConfig({
   // rnw() recognises pre-bundled modules by the path segment `node_modules/.vite`.
   cacheDir: path.join(projectRoot, 'build/node_modules/.vite'),
   clearScreen: false,
-  plugins: [rnw(), workletsPlugin],
+  plugins: [rnw(), workletsPlugin, createMediaDirectoryPlugin()],
   optimizeDeps: {
     include: PREBUNDLED_MODULES,
     // The optimizer skips Vite's plugins.
