@@ -2,7 +2,7 @@ import { transformAsync } from '@babel/core';
 import path from 'node:path';
 import { defineConfig, type Plugin } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
-import { createMediaDirectoryPlugin } from './mediaDirectoryPlugin';
+import { createMediaDirectoryPlugin } from './mediaDirectoryPlugin.mts';
 
 const projectRoot = path.resolve(import.meta.dirname, '../..');
 const port = Number(process.env.PREVIEW_PORT ?? 5173);

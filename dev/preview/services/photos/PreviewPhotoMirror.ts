@@ -1,6 +1,6 @@
 import type { MediaStore, PhotoMirror } from '../../../../src/services/MediaStore';
 
-/** Stands in for iCloud with the directory that dev/preview/mediaDirectoryPlugin.ts serves. */
+/** Stands in for iCloud with the directory that dev/preview/mediaDirectoryPlugin.mts serves. */
 export class PreviewPhotoMirror implements PhotoMirror {
   constructor(
     private readonly mediaStore: MediaStore,

@@ -4,6 +4,7 @@ import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { tmpdir, userInfo } from 'node:os';
 import path from 'node:path';
+import type { Connect, Plugin } from 'vite';
 
 /** `/<user>/<photo id>`, or `/<user>/` for all of a user's photos. */
 const REQUEST_PATTERN = /^\/([^/]{1,200})\/([0-9a-f-]{36})?$/;
@@ -16,7 +17,7 @@ async function writeAtomically(filePath: string, request: IncomingMessage): Prom
 }
 
 /** An absent file is a 204, because a browser logs every 404 as an error. */
-export async function handleMediaRequest(
+async function handleMediaRequest(
   rootDirectory: string,
   request: IncomingMessage,
   response: ServerResponse,
@@ -42,15 +43,11 @@ export async function handleMediaRequest(
   response.writeHead(204).end();
 }
 
-type Middleware = (request: IncomingMessage, response: ServerResponse) => void;
-
 /** Serves a temporary directory at /media, as the preview's stand-in for each user's iCloud. */
-export function createMediaDirectoryPlugin() {
+export function createMediaDirectoryPlugin(): Plugin {
   const rootDirectory = path.join(tmpdir(), `snipling-preview-media-${userInfo().uid}`);
 
-  function addMiddleware(server: {
-    middlewares: { use(route: string, handler: Middleware): unknown };
-  }) {
+  function addMiddleware(server: { middlewares: Connect.Server }): void {
     server.middlewares.use('/media', (request, response) => {
       handleMediaRequest(rootDirectory, request, response).catch((error: unknown) => {
         response.writeHead(500).end(String(error));
