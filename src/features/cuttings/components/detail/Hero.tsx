@@ -23,7 +23,10 @@ export function Hero({ aggregate }: { aggregate: CuttingAggregate }) {
   const { cutting } = aggregate;
   const dayCount = getDayCount(cutting, useAppSelector(selectToday));
   const coverPhoto = getCoverPhoto(aggregate);
-  const coverStyle = isTablet ? styles.tabletCover : styles.cover;
+  const coverStyle = [
+    coverPhoto ? styles.photo : styles.illustration,
+    isTablet && styles.tabletCover,
+  ];
   const cover = <CuttingCover aggregate={aggregate} size="full" />;
 
   return (
@@ -77,7 +80,8 @@ export function Hero({ aggregate }: { aggregate: CuttingAggregate }) {
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   hero: { borderRadius: radii.panel, overflow: 'hidden' },
-  cover: { height: 176 },
+  illustration: { height: 176 },
+  photo: { height: 208 },
   tabletCover: { height: 320 },
   panel: {
     gap: spacing.sm,

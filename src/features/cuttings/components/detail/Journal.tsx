@@ -14,6 +14,7 @@ import { Card } from '../../../../shared/ui/Card';
 import { SectionHeader } from '../../../../shared/ui/SectionHeader';
 import { selectToday } from '../../../../store/clock/clockSlice';
 import { useAppSelector } from '../../../../store/hooks';
+import { RootingEstimate } from '../../../insights/components/RootingEstimate';
 import { EventForm } from './EventForm';
 import { getEventName } from './eventLabels';
 import { EventRow } from './EventRow';
@@ -52,6 +53,7 @@ export function Journal({ aggregate, onAddPhoto, onShowReminders }: JournalProps
       )}
       <QuickLogGrid aggregate={aggregate} onAddPhoto={onAddPhoto} />
       <StageStepper cutting={cutting} />
+      <RootingEstimate aggregate={aggregate} />
       <Lineage cutting={cutting} />
       <SectionHeader title={t('cuttingDetail:history.title')} />
     </View>

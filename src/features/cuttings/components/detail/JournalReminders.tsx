@@ -4,13 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CuttingAggregate } from '../../../../domain/aggregate';
 import type { CalendarDate } from '../../../../domain/calendar';
-import type { Reminder } from '../../../../domain/records';
-import {
-  compareByDueTime,
-  findNextReminder,
-  isDue,
-  isScheduled,
-} from '../../../../domain/reminderSchedule';
+import { getTasks, type Task } from '../../../../domain/tasks';
 import { getDueLabel, getTaskName } from '../../../../i18n/labels';
 import { sizes, spacing } from '../../../../shared/theme/tokens';
 import { AppPressable } from '../../../../shared/ui/AppPressable';
@@ -18,53 +12,48 @@ import { AppText } from '../../../../shared/ui/AppText';
 import { Icon } from '../../../../shared/ui/Icon';
 import { selectToday } from '../../../../store/clock/clockSlice';
 import { useAppSelector } from '../../../../store/hooks';
+import { selectStoredResumeDate } from '../../../../store/reminders/reminderSelectors';
 import { NotificationBanner } from '../../../reminders/components/NotificationBanner';
 import { ReminderPill } from '../../../reminders/components/ReminderPill';
+
+const getReminderId = (task: Task) => task.reminder.id;
 
 interface JournalRemindersProps {
   aggregate: CuttingAggregate;
   onShowReminders: () => void;
 }
 
-interface ScheduledRemindersProps extends JournalRemindersProps {
-  reminders: readonly Reminder[];
+interface TaskPillsProps extends JournalRemindersProps {
+  /** Soonest first. */
+  tasks: readonly Task[];
   today: CalendarDate;
 }
 
-function ScheduledReminders({
-  aggregate,
-  reminders,
-  today,
-  onShowReminders,
-}: ScheduledRemindersProps) {
-  const { t } = useTranslation('cuttingDetail');
-  const { t: translateCommon } = useTranslation();
-  // A completed reminder keeps its pill, so the quick-log buttons below do not move between taps.
-  const [pinnedIds] = useState(() =>
-    [...reminders]
-      .sort(compareByDueTime)
-      .filter((reminder, index) => index === 0 || isDue(reminder, today))
-      .map(reminder => reminder.id),
-  );
-  const hasPill = (reminder: Reminder) => pinnedIds.includes(reminder.id) || isDue(reminder, today);
-  const otherReminder = findNextReminder(reminders.filter(reminder => !hasPill(reminder)));
+function TaskPills({ aggregate, tasks, today, onShowReminders }: TaskPillsProps) {
+  const { t } = useTranslation(['common', 'cuttingDetail']);
+  const dueIds = tasks.filter(task => task.dueDate <= today).map(getReminderId);
+  // A completed reminder keeps its pill and index, so that nothing moves between two taps.
+  const [pinnedIds] = useState(dueIds.length > 0 ? dueIds : tasks.slice(0, 1).map(getReminderId));
+  const pillIds = [...new Set([...pinnedIds, ...dueIds])];
+  const pillTasks = pillIds.flatMap(id => tasks.filter(task => task.reminder.id === id));
+  const otherTask = tasks.find(task => !pillTasks.includes(task));
 
   return (
     <View style={styles.list}>
-      {reminders.filter(hasPill).map(reminder => (
+      {pillTasks.map(({ reminder }) => (
         <ReminderPill key={reminder.id} aggregate={aggregate} reminder={reminder} />
       ))}
-      {otherReminder && (
+      {otherTask && (
         <AppPressable
-          accessibilityHint={t('reminders.showAll')}
+          accessibilityHint={t('cuttingDetail:reminders.showAll')}
           onPress={onShowReminders}
           style={styles.link}
         >
           <Icon name="bell-outline" color="textSecondary" size={18} />
           <AppText variant="secondary" color="textSecondary" style={styles.linkText}>
-            {t('reminders.next', {
-              task: getTaskName(translateCommon, otherReminder),
-              due: getDueLabel(translateCommon, otherReminder.nextDueDate, today),
+            {t('cuttingDetail:reminders.other', {
+              task: getTaskName(t, otherTask.reminder),
+              due: getDueLabel(t, otherTask.dueDate, today),
             })}
           </AppText>
           <Icon name="chevron-right" color="textSecondary" size={18} />
@@ -77,15 +66,15 @@ function ScheduledReminders({
 /** Shows every due reminder, or else the next one, and links to the others. */
 export function JournalReminders(props: JournalRemindersProps) {
   const today = useAppSelector(selectToday);
-  const reminders = props.aggregate.reminders.filter(isScheduled);
-  if (reminders.length === 0) {
+  const tasks = getTasks([props.aggregate], useAppSelector(selectStoredResumeDate));
+  if (tasks.length === 0) {
     return null;
   }
-  const selectionKey = [today, ...reminders.map(reminder => reminder.id)].join();
+  const selectionKey = [today, ...tasks.map(getReminderId).sort()].join();
   return (
     <>
       <NotificationBanner />
-      <ScheduledReminders key={selectionKey} reminders={reminders} today={today} {...props} />
+      <TaskPills key={selectionKey} tasks={tasks} today={today} {...props} />
     </>
   );
 }
@@ -101,6 +90,7 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
   },
   linkText: { flex: 1 },
 });
