@@ -9,7 +9,9 @@ const parametersSchema = z.object({
   now: z.coerce.date().optional(),
   platform: z.enum(['ios', 'android']).default('ios'),
   sample: z.enum(['demo', 'large']).optional(),
+  sync: z.enum(['emulators', 'memory', 'off']).default('emulators'),
   systemBars: z.enum(['on', 'off']).default('off'),
+  user: z.string().min(1).optional(),
 });
 
 export type PreviewParameters = Partial<Record<keyof z.infer<typeof parametersSchema>, string>>;

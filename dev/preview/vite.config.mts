@@ -68,6 +68,7 @@ export default defineConfig({
   cacheDir: path.join(projectRoot, 'build/node_modules/.vite'),
   clearScreen: false,
   plugins: [rnw(), workletsPlugin, createMediaDirectoryPlugin()],
+  envPrefix: 'EMULATOR_PORT_OFFSET',
   optimizeDeps: {
     include: PREBUNDLED_MODULES,
     // The optimizer skips Vite's plugins.

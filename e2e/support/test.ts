@@ -50,7 +50,13 @@ export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
 
   openApp: async ({ page, defaultParameters }, provideFixture) => {
     await provideFixture(async (parameters, targetPage = page) => {
-      const query = new URLSearchParams({ frame: 'off', ...defaultParameters, ...parameters });
+      const query = new URLSearchParams({
+        frame: 'off',
+        // Only a test that names a login needs the emulators.
+        sync: parameters?.user ? 'emulators' : 'off',
+        ...defaultParameters,
+        ...parameters,
+      });
       await targetPage.goto(`/?${query.toString()}`);
       await waitForApp(targetPage);
     });
