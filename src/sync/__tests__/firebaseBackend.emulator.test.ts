@@ -1,0 +1,12 @@
+import { EmulatorEnvironment } from '../../../dev/testing/sync/EmulatorEnvironment';
+import { describeAccountScenarios } from './accountScenarios';
+import { describeBackendContract } from './backendContract';
+import { describeRecordScenarios } from './recordScenarios';
+
+const environment = new EmulatorEnvironment();
+
+afterAll(() => environment.dispose());
+
+describeBackendContract(environment);
+describeRecordScenarios(environment);
+describeAccountScenarios(environment);

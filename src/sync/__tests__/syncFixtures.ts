@@ -1,0 +1,35 @@
+import { addCutting } from '../../../dev/testing/cuttings';
+import { launchDevice, type SyncDevice } from '../../../dev/testing/sync/SyncDevice';
+import type { SyncEnvironment } from '../../../dev/testing/sync/SyncEnvironment';
+import { editCutting } from '../../store/library/cuttingThunks';
+
+export const MINUTE_MS = 60_000;
+
+export interface DevicePair {
+  first: SyncDevice;
+  second: SyncDevice;
+  cuttingId: string;
+}
+
+/** Two online devices of one user, both holding a cutting named "Pothos" with two reminders. */
+export async function launchPair(environment: SyncEnvironment): Promise<DevicePair> {
+  const first = await launchDevice(environment);
+  const cuttingId = await addCutting(first);
+  await first.waitForSync();
+  const second = await launchDevice(environment, first);
+  second.services.clock.setNow(first.services.clock.getNow());
+  await second.waitForSync();
+  return { first, second, cuttingId };
+}
+
+export async function renameCutting(device: SyncDevice, cuttingId: string, parentPlant: string) {
+  await device.store.dispatch(editCutting(cuttingId, { parentPlant }));
+}
+
+/** Reconnects and syncs each device in order, then lets the earlier ones download the rest. */
+export async function syncInOrder(...devices: SyncDevice[]): Promise<void> {
+  for (const device of [...devices, ...devices.slice(0, -1)]) {
+    device.setOnline(true);
+    await device.syncNow();
+  }
+}
