@@ -100,7 +100,10 @@ export function createNotifeeNotifier(): Notifier {
 
     async getDeliveredNotifications() {
       const displayed = await notifee.getDisplayedNotifications();
-      return displayed.map(({ notification }) => fromNotifeeNotification(notification));
+      // Android also lists the group summary that the system adds, which has no data.
+      return displayed
+        .map(({ notification }) => fromNotifeeNotification(notification))
+        .filter(({ at }) => at > 0);
     },
 
     async getLaunchAction() {

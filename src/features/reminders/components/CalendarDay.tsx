@@ -4,7 +4,7 @@ import { createStyles } from '../../../shared/theme/createStyles';
 import { AppPressable } from '../../../shared/ui/AppPressable';
 import { AppText } from '../../../shared/ui/AppText';
 
-const CIRCLE_SIZE = 32;
+const CIRCLE_SIZE = 30;
 const DOT_SIZE = 6;
 // Seven columns share the width, so the numbers grow less than other text.
 export const CALENDAR_MAX_FONT_SCALE = 1.3;
@@ -45,8 +45,8 @@ export function CalendarDay({ date, marking = {}, onPress }: CalendarDayProps) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes }) => ({
-  day: { width: '100%', minHeight: sizes.touchTarget, alignItems: 'center', gap: 2 },
+const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
+  day: { width: '100%', minHeight: sizes.touchTarget + spacing.xs, alignItems: 'center', gap: 1 },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

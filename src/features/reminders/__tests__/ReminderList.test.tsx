@@ -1,0 +1,168 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
+import { addCutting, getReminder } from '../../../../dev/testing/cuttings';
+import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
+import { advanceClockTo } from '../../../../dev/testing/notifications';
+import { getLiveEvents, launchWithReminder } from '../../../../dev/testing/reminders';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { toInstant } from '../../../domain/calendar';
+import { getNextDue } from '../../../domain/reminderSchedule';
+
+const DENIED_MESSAGE = /^Notifications are off for Snipling/;
+
+async function press(role: string, name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function openReminders(app: TestApp): Promise<void> {
+  renderApp(app);
+  await press('button', /^Pothos/);
+  await press('tab', 'Reminders');
+}
+
+async function addReminderWithDeniedPermission() {
+  const services = createFakeServices();
+  services.notifier.permission = 'denied';
+  const app = await launchApp(services);
+  const cuttingId = await addCutting(app, { reminderTime: null });
+  await openReminders(app);
+  await press('button', 'Add reminder');
+  await press('button', 'Save');
+  await screen.findByText(DENIED_MESSAGE);
+  return { app, cuttingId };
+}
+
+it('acceptance check 7: Done logs a water change and is next due 5 days later', async () => {
+  const { app, cuttingId, getStoredReminder } = await launchWithReminder();
+  advanceClockTo(app, '2027-03-06 11:30');
+  await openReminders(app);
+
+  await press('button', /^Done/);
+
+  expect(await screen.findByText('In 5 days')).toBeOnTheScreen();
+  expect(getLiveEvents(app, cuttingId)).toMatchObject([{ type: 'water_change' }]);
+  expect(getNextDue(getStoredReminder())).toBe(toInstant('2027-03-11', '09:00'));
+});
+
+it('acceptance check 12: with permission denied, a reminder saves and shows a banner and a badge', async () => {
+  const { app, cuttingId } = await addReminderWithDeniedPermission();
+  expect(getReminder(app, cuttingId, 'water_change').nextDueDate).toBe('2027-03-06');
+
+  advanceClockTo(app, '2027-03-06 09:00');
+  await press('button', 'Back');
+
+  expect(await screen.findByRole('tab', { name: 'Tasks' })).toHaveAccessibilityValue({
+    text: '1 due',
+  });
+});
+
+it('links the banner to the system settings, and clears it on return', async () => {
+  const { app } = await addReminderWithDeniedPermission();
+  const { device, notifier } = app.services;
+
+  await press('button', 'Open settings');
+  expect(device.systemSettingsOpenCount).toBe(1);
+  notifier.permission = 'granted';
+  device.emitResume();
+
+  await waitFor(() => expect(screen.queryByText(DENIED_MESSAGE)).toBeNull());
+});
+
+describe('the form', () => {
+  async function fillCustomReminder(title: string) {
+    const fixture = await launchWithReminder();
+    await openReminders(fixture.app);
+    await press('button', 'Add reminder');
+    await press('radio', 'Custom task');
+    fireEvent.changeText(await screen.findByLabelText('Title'), title);
+    return fixture;
+  }
+
+  it('adds a custom reminder', async () => {
+    const { app, cuttingId } = await fillCustomReminder(' Mist ');
+
+    await press('button', 'Save');
+
+    await screen.findByRole('button', { name: 'Edit: Mist' });
+    expect(getReminder(app, cuttingId, 'custom')).toMatchObject({ title: 'Mist', intervalDays: 7 });
+  });
+
+  it('shows inline messages for a long title and an interval out of range', async () => {
+    await fillCustomReminder('a'.repeat(41));
+    fireEvent.changeText(screen.getByLabelText('Interval in days'), '61');
+
+    await press('button', 'Save');
+
+    expect(await screen.findByText('Use 40 characters or fewer.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose from 1 to 60 days.')).toBeOnTheScreen();
+  });
+
+  it('keeps the typed text when saving fails', async () => {
+    const { app } = await fillCustomReminder('Mist');
+    app.services.storage.writeFaults.error = new Error('Disk full');
+
+    await press('button', 'Save');
+
+    await screen.findByText(/^That wasn’t saved/, { includeHiddenElements: true });
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Mist');
+  });
+
+  it('asks before discarding typed text', async () => {
+    await fillCustomReminder('Mist');
+
+    await press('button', 'Close');
+    await press('button', 'Keep editing');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Mist');
+  });
+});
+
+it('pauses a reminder', async () => {
+  await openReminders((await launchWithReminder()).app);
+
+  await press('button', 'Pause: Water change');
+
+  expect(await screen.findByRole('button', { name: 'Resume: Water change' })).toBeOnTheScreen();
+});
+
+it('deletes a reminder, with Undo', async () => {
+  await openReminders((await launchWithReminder()).app);
+
+  await press('button', 'Delete: Water change');
+  await screen.findByText('No reminders');
+  await press('button', 'Undo');
+
+  expect(await screen.findByRole('button', { name: 'Edit: Water change' })).toBeOnTheScreen();
+});
+
+describe('a tap on a notification', () => {
+  const content = { id: 'id', at: 0, title: '', body: '' };
+
+  it('opens the cutting when it arrives before the first render', async () => {
+    const { app, cuttingId, reminderId } = await launchWithReminder();
+    const target = { cuttingId, reminderId, dueDate: '2027-03-06' };
+    await app.services.notifier.emitAction('open', { ...content, target });
+
+    renderApp(app);
+
+    expect(await screen.findByRole('tab', { name: 'Journal' })).toBeOnTheScreen();
+  });
+
+  it('opens Tasks when a summary launched the app', async () => {
+    const { app } = await launchWithReminder();
+    app.services.notifier.launchAction = { type: 'open', target: null };
+
+    renderApp(app);
+
+    expect(await screen.findByRole('heading', { name: 'Tasks' })).toBeOnTheScreen();
+  });
+
+  it('leaves an open cutting for Tasks when it is a summary', async () => {
+    const { app } = await launchWithReminder();
+    await openReminders(app);
+
+    await app.services.notifier.emitAction('open', { ...content, target: null });
+
+    expect(await screen.findByRole('heading', { name: 'Tasks' })).toBeOnTheScreen();
+  });
+});
