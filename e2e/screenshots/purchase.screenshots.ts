@@ -29,3 +29,13 @@ test('upgrade sheet without a price', async ({ page, openApp, captureScreenshot 
   await page.getByRole('button', { name: 'Try again' }).click();
   await captureScreenshot('upgrade-price-loading');
 });
+
+test('purchase section in Settings', async ({ page, openApp, captureScreenshot }) => {
+  await openApp();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Restore purchase' }).click();
+  await captureScreenshot('purchase-section-free');
+
+  await page.evaluate(() => window.preview.services.billing.approvePendingPurchase());
+  await captureScreenshot('purchase-section-unlocked');
+});

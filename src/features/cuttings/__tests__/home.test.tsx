@@ -175,7 +175,8 @@ describe('while Undo is offered', () => {
   let hoyaId: string;
 
   beforeEach(async () => {
-    jest.useFakeTimers({ advanceTimers: true });
+    // React's scheduler and the testing library flush their work through these functions.
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
     await addCutting(app, { parentPlant: 'Fern', reminderTime: '08:00' });
     hoyaId = await addCutting(app, { parentPlant: 'Hoya', reminderTime: '09:00' });
     await addCutting(app, { parentPlant: 'Ivy', reminderTime: '10:00' });

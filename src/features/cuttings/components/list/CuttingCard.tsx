@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useLayout } from '../../../../shared/hooks/useLayout';
 import { createStyles } from '../../../../shared/theme/createStyles';
 import { AppPressable } from '../../../../shared/ui/AppPressable';
 import { AppText } from '../../../../shared/ui/AppText';
@@ -10,10 +11,12 @@ import { useCuttingSummary } from '../../hooks/useCuttingSummary';
 import { CARD_TASK_MARGIN, CardTask } from './CardTask';
 
 const COVER_ASPECT_RATIO = 1.15;
+const SINGLE_COLUMN_COVER_ASPECT_RATIO = 1.7;
 const PANEL_OVERLAP = 10;
 
 export const CuttingCard = memo(function CuttingCard({ cuttingId }: { cuttingId: string }) {
   const styles = useStyles();
+  const { columnCount } = useLayout();
   const summary = useCuttingSummary(cuttingId);
   if (!summary) {
     return null;
@@ -28,7 +31,7 @@ export const CuttingCard = memo(function CuttingCard({ cuttingId }: { cuttingId:
         onPress={summary.openDetail}
         style={styles.button}
       >
-        <View style={styles.cover}>
+        <View style={[styles.cover, columnCount === 1 && styles.singleColumnCover]}>
           <CuttingCover aggregate={aggregate} />
           <View style={styles.dayBadge}>
             <AppText variant="secondaryStrong" color="onPhotoLabel">
@@ -75,6 +78,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
   },
   button: { flexGrow: 1 },
   cover: { width: '100%', aspectRatio: COVER_ASPECT_RATIO },
+  singleColumnCover: { aspectRatio: SINGLE_COLUMN_COVER_ASPECT_RATIO },
   dayBadge: {
     position: 'absolute',
     top: spacing.sm,
