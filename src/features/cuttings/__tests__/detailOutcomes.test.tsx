@@ -11,6 +11,7 @@ import {
 import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { archiveCutting, deleteCutting } from '../../../store/library/cuttingThunks';
 import { selectAggregate, selectArchivedAggregates } from '../../../store/library/librarySelectors';
+import { libraryCleared, libraryStatusChanged } from '../../../store/library/librarySlice';
 
 let app: TestApp;
 let cuttingId: string;
@@ -95,6 +96,20 @@ describe('an active cutting', () => {
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
     expect(selectAggregate(app.store.getState(), cuttingId)).toBeUndefined();
+  });
+
+  it('starts a prefilled form from "Take another cutting"', async () => {
+    await chooseMenuAction('Take another cutting');
+
+    expect(await screen.findByLabelText('Parent plant')).toHaveDisplayValue('Pothos');
+  });
+
+  it('is not reported as gone while the library is loading', async () => {
+    app.store.dispatch(libraryStatusChanged({ loadStatus: 'loading' }));
+    app.store.dispatch(libraryCleared());
+
+    await screen.findByRole('heading', { name: 'Cutting' });
+    expect(screen.queryByText('This cutting is gone')).toBeNull();
   });
 
   it('is reported as gone when it is deleted elsewhere', async () => {
