@@ -7,8 +7,13 @@ import { completeReminder, deleteCutting, logEvent } from '../../store/library/c
 import { createAggregateGetter, selectAggregate } from '../../store/library/librarySelectors';
 import { updateAggregates } from '../../store/library/updateAggregates';
 import { selectPendingCount } from '../pendingRecords';
-import { mapRecords } from '../rules/aggregateRecords';
-import { launchPair, MINUTE_MS, renameCutting, syncInOrder } from './syncFixtures';
+import {
+  launchPair,
+  MINUTE_MS,
+  renameCutting,
+  restoreAggregate,
+  syncInOrder,
+} from './syncFixtures';
 
 export function describeRecordScenarios(environment: SyncEnvironment): void {
   describe('records on two devices', () => {
@@ -165,16 +170,7 @@ export function describeRecordScenarios(environment: SyncEnvironment): void {
       await first.store.dispatch(deleteCutting(cuttingId));
       await first.waitForSync();
       second.advanceClock(MINUTE_MS);
-      await second.store.dispatch(
-        updateAggregates(({ now }) => [
-          mapRecords(backup, record => ({
-            ...record,
-            isDirty: true,
-            acknowledgedAt: null,
-            restoredAt: now,
-          })),
-        ]),
-      );
+      await restoreAggregate(second, backup);
 
       await syncInOrder(second, first);
 

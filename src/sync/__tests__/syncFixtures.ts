@@ -1,7 +1,10 @@
 import { addCutting } from '../../../dev/testing/cuttings';
 import { launchDevice, type SyncDevice } from '../../../dev/testing/sync/SyncDevice';
 import type { SyncEnvironment } from '../../../dev/testing/sync/SyncEnvironment';
+import type { StoredAggregate } from '../../domain/aggregate';
 import { editCutting } from '../../store/library/cuttingThunks';
+import { updateAggregates } from '../../store/library/updateAggregates';
+import { mapRecords } from '../rules/aggregateRecords';
 
 export const MINUTE_MS = 60_000;
 
@@ -32,4 +35,18 @@ export async function syncInOrder(...devices: SyncDevice[]): Promise<void> {
     device.setOnline(true);
     await device.syncNow();
   }
+}
+
+/** Stores `backup` as a restore does: with its own timestamps, and never acknowledged. */
+export function restoreAggregate(device: SyncDevice, backup: StoredAggregate): Promise<void> {
+  return device.store.dispatch(
+    updateAggregates(({ now }) => [
+      mapRecords(backup, record => ({
+        ...record,
+        isDirty: true,
+        acknowledgedAt: null,
+        restoredAt: now,
+      })),
+    ]),
+  );
 }
