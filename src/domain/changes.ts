@@ -1,4 +1,10 @@
-import { getCuttingId, mergeRecordSets, toRecordSet, type GetAggregate } from './aggregate';
+import {
+  getCuttingId,
+  isVisible,
+  mergeRecordSets,
+  toRecordSet,
+  type GetAggregate,
+} from './aggregate';
 import {
   COLLECTION_NAMES,
   type CollectionName,
@@ -66,7 +72,10 @@ function revertFields(
   return { ...current, ...Object.fromEntries(revertedEntries) };
 }
 
-/** Returns the records that undo `changes`, which may span several consecutive actions. */
+/**
+ * Returns the records that undo `changes`, which may span several consecutive actions. A cutting
+ * that was deleted meanwhile stays as it is.
+ */
 export function revertChanges(
   changes: readonly RecordChange[],
   getAggregate: GetAggregate,
@@ -77,7 +86,7 @@ export function revertChanges(
 
   for (const { collection, before, after } of [...changes].reverse()) {
     const current = revertedById.get(after.id)?.after ?? findStoredRecord(collection, after);
-    if (current) {
+    if (current && isVisible(getAggregate(getCuttingId(after)))) {
       const reverted = before
         ? revertFields(current, before, after)
         : toTombstone(current, context);

@@ -3,12 +3,13 @@ import { launchApp } from '../../../../dev/testing/launchApp';
 import { getHistory } from '../../../domain/events';
 import {
   archiveCutting,
+  deleteCutting,
   deleteEvent,
   editCutting,
   logEvent,
   pauseRootingReminders,
 } from '../../library/cuttingThunks';
-import { selectVisibleAggregates } from '../../library/librarySelectors';
+import { createAggregateGetter, selectVisibleAggregates } from '../../library/librarySelectors';
 import { runUndoableAction, undoLastAction } from '../undoThunks';
 
 let app;
@@ -42,6 +43,16 @@ it('brings back a deleted event', async () => {
   await app.store.dispatch(undoLastAction());
 
   expect(getHistory(getAggregate(app, cuttingId).events)).toMatchObject([{ type: 'new_leaf' }]);
+});
+
+it('brings back no event of a cutting that was deleted meanwhile', async () => {
+  await app.store.dispatch(logEvent(cuttingId, { type: 'new_leaf' }));
+  await runWithUndo(deleteEvent(cuttingId, getAggregate(app, cuttingId).events[0].id));
+  await app.store.dispatch(deleteCutting(cuttingId));
+
+  await app.store.dispatch(undoLastAction());
+
+  expect(getHistory(createAggregateGetter(app.store.getState())(cuttingId).events)).toEqual([]);
 });
 
 it('keeps an edit made after the undone action', async () => {
