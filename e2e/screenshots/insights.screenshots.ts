@@ -6,7 +6,9 @@ test('insights without history', async ({ page, openApp, captureScreenshot }) =>
   await captureScreenshot('insights-empty');
 
   await page.getByRole('button', { name: 'Add your first cutting' }).click();
-  await page.getByRole('textbox', { name: 'Parent plant' }).fill('Pothos');
+  await page
+    .getByRole('textbox', { name: 'Parent plant' })
+    .fill('Philodendron hederaceum var. oxycardium Brasil silver stripe');
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('button', { name: 'First roots' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
@@ -29,4 +31,13 @@ test('insights with a year of history', async ({ page, openApp, captureScreensho
 
   await page.getByRole('button', { name: 'How this is counted' }).click();
   await captureScreenshot('insights-rules');
+});
+
+test('rooting estimate', async ({ page, openApp, captureScreenshot }) => {
+  await openApp({ sample: 'demo' });
+  await page.getByRole('button', { name: 'Add cutting' }).click();
+  await page.getByRole('button', { name: 'Use Golden pothos' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByText('usually roots by day').scrollIntoViewIfNeeded();
+  await captureScreenshot('insights-rooting-estimate');
 });

@@ -54,7 +54,7 @@ export function MethodSuggestion({ plantName, selectedMethod, onSelect }: Method
   );
 }
 
-const useStyles = createStyles(({ tints, spacing, radii, sizes }) => ({
+const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   row: {
     minHeight: sizes.touchTarget + 2 * spacing.sm,
     flexDirection: 'row',
@@ -63,7 +63,7 @@ const useStyles = createStyles(({ tints, spacing, radii, sizes }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
-    backgroundColor: tints.accent,
+    backgroundColor: colors.surface,
   },
   texts: { flex: 1 },
 }));

@@ -4,7 +4,7 @@ import type { MonthlyCount } from '../../../domain/insights/computeInsights';
 import { useFormatters } from '../../../shared/format/useFormatters';
 import { useLayout } from '../../../shared/hooks/useLayout';
 import { createStyles } from '../../../shared/theme/createStyles';
-import { AppText } from '../../../shared/ui/AppText';
+import { AppText, type AppTextProps } from '../../../shared/ui/AppText';
 import { ChartCard } from './ChartCard';
 
 const MAX_BAR_HEIGHT = 96;
@@ -13,6 +13,15 @@ const MIN_BAR_HEIGHT = 4;
 const MONTH_LABEL_STEP = 2;
 /** Twelve columns leave no room for larger text. */
 const MAX_FONT_SCALE = 1.2;
+
+function BarLabel(props: AppTextProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.label}>
+      <AppText align="center" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />
+    </View>
+  );
+}
 
 export function MonthChart({ months }: { months: readonly MonthlyCount[] }) {
   const { t } = useTranslation('insights');
@@ -36,23 +45,11 @@ export function MonthChart({ months }: { months: readonly MonthlyCount[] }) {
           const hasMonthLabel = isTablet || monthsAgo % MONTH_LABEL_STEP === 0;
           return (
             <View key={firstDate} style={styles.column}>
-              <AppText
-                variant="captionStrong"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-                style={styles.label}
-              >
-                {count > 0 ? count : ''}
-              </AppText>
+              <BarLabel variant="captionStrong">{count > 0 ? count : ''}</BarLabel>
               <View style={[styles.bar, count === 0 && styles.emptyBar, { height }]} />
-              <AppText
-                variant="caption"
-                color="textSecondary"
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-                style={styles.label}
-              >
+              <BarLabel variant="caption" color="textSecondary">
                 {hasMonthLabel ? formatDate(firstDate, 'month') : ''}
-              </AppText>
+              </BarLabel>
             </View>
           );
         })}
@@ -67,5 +64,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   bar: { borderRadius: 6, backgroundColor: colors.accent },
   emptyBar: { backgroundColor: colors.background },
   // The negative margin lets a label extend over its neighbouring columns.
-  label: { height: 20, marginHorizontal: -spacing.md, textAlign: 'center' },
+  label: { height: 20, marginHorizontal: -spacing.md, justifyContent: 'center' },
 }));
