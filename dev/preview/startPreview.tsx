@@ -7,6 +7,7 @@ import { renderControlPanel } from './panel/renderControlPanel';
 import { parameters } from './parameters';
 import './phone/app.css';
 import { simulateFontScale } from './phone/simulateFontScale';
+import { suppressClickAfterDrag } from './phone/suppressClickAfterDrag';
 import { SystemBars } from './phone/SystemBars';
 import type { Preview } from './Preview';
 import { createPreviewServices } from './services/createPreviewServices';
@@ -17,6 +18,8 @@ export async function startPreview(rootElement: HTMLElement): Promise<void> {
   if (parameters.fontScale !== 1) {
     simulateFontScale(parameters.fontScale);
   }
+
+  suppressClickAfterDrag();
 
   const services = await createPreviewServices();
   const app = startApp(services);

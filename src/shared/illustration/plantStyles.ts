@@ -34,21 +34,44 @@ export const DEFAULT_PLANT_STYLE: PlantStyle = {
   ...MINT,
 };
 
+const SPLIT_LEAF_STYLE: PlantStyle = { leafKind: 'split', leaf: FOREST, ...GREEN_GROWTH, ...SAND };
+const ROUND_LEAF_STYLE: PlantStyle = {
+  leafKind: 'round',
+  leaf: EMERALD,
+  ...GREEN_GROWTH,
+  ...BLUSH,
+};
+const LANCE_LEAF_STYLE: PlantStyle = { leafKind: 'lance', leaf: FOREST, ...GREEN_GROWTH, ...BLUSH };
+const PURPLE_LEAF_STYLE: PlantStyle = { leafKind: 'lance', leaf: VIOLET, ...PURPLE_GROWTH, ...SKY };
+
+/** Common houseplants, whose owners would notice the wrong leaf. */
+const STYLE_BY_NAME_PATTERN: readonly [RegExp, PlantStyle][] = [
+  [/pothos|epipremnum|philodendron|scindapsus|efeutute|ポトス/i, DEFAULT_PLANT_STYLE],
+  [/monstera|rhaphidophora|モンステラ/i, SPLIT_LEAF_STYLE],
+  [/tradescantia|zebrina|coleus|trzykrotka/i, PURPLE_LEAF_STYLE],
+  [/pilea|peperomia|jade|crassula/i, ROUND_LEAF_STYLE],
+  [/ficus|rubber|hoya|rosemary|spider|sansevieria|snake/i, LANCE_LEAF_STYLE],
+];
+
 const PLANT_STYLES: readonly PlantStyle[] = [
   DEFAULT_PLANT_STYLE,
-  { leafKind: 'split', leaf: FOREST, ...GREEN_GROWTH, ...SAND },
-  { leafKind: 'lance', leaf: VIOLET, ...PURPLE_GROWTH, ...SKY },
-  { leafKind: 'round', leaf: EMERALD, ...GREEN_GROWTH, ...BLUSH },
+  SPLIT_LEAF_STYLE,
+  ROUND_LEAF_STYLE,
+  LANCE_LEAF_STYLE,
   { leafKind: 'heart', leaf: LIME, ...GREEN_GROWTH, ...SKY },
   { leafKind: 'lance', leaf: FOREST, ...GREEN_GROWTH, ...MINT },
-  { leafKind: 'split', leaf: EMERALD, ...GREEN_GROWTH, ...BLUSH },
+  { leafKind: 'round', leaf: LIME, ...GREEN_GROWTH, ...SAND },
 ];
 
 const HASH_MULTIPLIER = 31;
 const HASH_MODULUS = 1_000_003;
 
-/** Maps `seed` to a style. An absent or empty `seed` gives `DEFAULT_PLANT_STYLE`. */
+/** Maps the plant name `seed` to a style. An absent or empty `seed` gives `DEFAULT_PLANT_STYLE`. */
 export function getPlantStyle(seed = ''): PlantStyle {
+  const knownPlant = STYLE_BY_NAME_PATTERN.find(([pattern]) => pattern.test(seed));
+  if (knownPlant) {
+    return knownPlant[1];
+  }
   let hash = 0;
   for (let index = 0; index < seed.length; index++) {
     hash = (hash * HASH_MULTIPLIER + seed.charCodeAt(index)) % HASH_MODULUS;

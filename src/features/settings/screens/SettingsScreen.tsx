@@ -2,12 +2,16 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { Divider } from '../../../shared/ui/Divider';
 import { Header } from '../../../shared/ui/Header';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScrollView } from '../../../shared/ui/ScreenScrollView';
 import { BackupRows } from '../../backup/components/BackupRows';
+import { CsvRows } from '../../csv/components/CsvRows';
 import { PurchaseSection } from '../../purchase/components/PurchaseSection';
 import { NotificationSection } from '../../reminders/components/NotificationSection';
+import { DeleteAllDataRow } from '../../sync/components/DeleteAllDataRow';
+import { SyncSection } from '../../sync/components/SyncSection';
 import { AboutSection } from '../components/AboutSection';
 import { AppearanceSection } from '../components/AppearanceSection';
 import { SettingsSection } from '../components/SettingsSection';
@@ -20,11 +24,16 @@ export function SettingsScreen() {
   return (
     <Screen header={<Header title={t('app:tabs.Settings')} />}>
       <ScreenScrollView ref={scrollViewRef}>
-        <PurchaseSection />
+        <SyncSection />
         <NotificationSection />
         <AppearanceSection />
+        <PurchaseSection />
         <SettingsSection title={t('yourData')}>
+          <CsvRows />
+          <Divider />
           <BackupRows />
+          <Divider />
+          <DeleteAllDataRow />
         </SettingsSection>
         <AboutSection />
       </ScreenScrollView>

@@ -9,6 +9,14 @@ describe('getPlantStyle', () => {
     expect(getPlantStyle('Monstera')).toBe(getPlantStyle('Monstera'));
   });
 
+  it.each([
+    ['golden pothos', 'heart'],
+    ['monstera deliciosa', 'split'],
+    ['pilea', 'round'],
+  ])('draws %s with %s leaves', (plantName, expectedLeafKind) => {
+    expect(getPlantStyle(plantName).leafKind).toBe(expectedLeafKind);
+  });
+
   it('distributes seeds over every leaf kind', () => {
     const leafKinds = Array.from(
       { length: 30 },
