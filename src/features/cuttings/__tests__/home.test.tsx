@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { createDemoLibrary } from '../../../../dev/sampleData/createDemoLibrary';
 import { addCutting, addCuttings, getAggregate, unlockApp } from '../../../../dev/testing/cuttings';
+import { pressButton } from '../../../../dev/testing/detailScreen';
 import { launchApp, relaunchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { noticeDismissed } from '../../../store/feedback/feedbackSlice';
@@ -29,10 +30,6 @@ function getCardNames(): string[] {
     })
     .sort((first, second) => first.index - second.index)
     .map(({ label }) => label.slice(0, label.indexOf(',')));
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 let app: TestApp;

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
 import { addCutting, addCuttings, unlockApp } from '../../../../dev/testing/cuttings';
+import { pressButton } from '../../../../dev/testing/detailScreen';
 import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
@@ -14,10 +15,6 @@ let app: TestApp;
 beforeEach(async () => {
   app = await launchApp();
 });
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openUpgradeSheet(): Promise<void> {
   renderApp(app);
