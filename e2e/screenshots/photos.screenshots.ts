@@ -1,30 +1,21 @@
-import type { Page } from '@playwright/test';
 import {
   chooseFromLibrary,
   createDatedJpeg,
   createJpeg,
   openPhotos,
+  getCardImage,
   takePhoto,
 } from '../support/photos';
 import { expect, reloadApp, test } from '../support/test';
 
 const NOW = '2027-03-18T10:00:00+01:00';
 
-async function waitForPhoto(page: Page): Promise<void> {
-  await expect(
-    page
-      .getByRole('button', { name: /^Open photo/ })
-      .locator('img')
-      .first(),
-  ).toBeAttached();
-}
-
 test.beforeEach(({ openApp }) => openApp({ sample: 'demo', now: NOW }));
 
 test('timeline and its sheets', async ({ page, captureScreenshot }) => {
   await openPhotos(page, 'Golden pothos');
   await page.getByRole('radio', { name: /Day 12/ }).click();
-  await waitForPhoto(page);
+  await expect(getCardImage(page, 12)).toBeAttached();
   await captureScreenshot('photos-timeline');
 
   await page.getByRole('button', { name: /^Photo options: Day 12/ }).click();
@@ -62,7 +53,7 @@ test('first photo', async ({ page, captureScreenshot }) => {
   await captureScreenshot('photos-source');
 
   await page.getByRole('button', { name: 'Take photo' }).click();
-  await waitForPhoto(page);
+  await expect(getCardImage(page, 26)).toBeAttached();
   await captureScreenshot('photos-single');
 });
 

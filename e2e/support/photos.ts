@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { test, type Locator, type Page } from '@playwright/test';
 import { utimes, writeFile } from 'node:fs/promises';
 
 export interface ImageFile {
@@ -11,6 +11,11 @@ export interface ImageFile {
 export async function openPhotos(page: Page, parentPlant: string): Promise<void> {
   await page.getByRole('button', { name: new RegExp(`^${parentPlant}`) }).click();
   await page.getByRole('tab', { name: 'Photos' }).click();
+}
+
+/** Returns the image of the timeline's card for day `dayNumber`. */
+export function getCardImage(page: Page, dayNumber: number): Locator {
+  return page.getByRole('button', { name: `Open photo: Day ${dayNumber} ·` }).locator('img');
 }
 
 export async function takePhoto(page: Page): Promise<void> {

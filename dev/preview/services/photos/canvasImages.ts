@@ -8,9 +8,10 @@ export async function renderJpeg(url: string, maxEdge: number) {
   image.src = url;
   await image.decode();
   const { width, height } = scaleToFit(image, maxEdge);
-  const canvas = new OffscreenCanvas(width, height);
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
   canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+  // `toBlob` encodes only while the page is idle, which can take seconds.
+  const blob = await (await fetch(canvas.toDataURL('image/jpeg', JPEG_QUALITY))).blob();
   return { blob, width, height };
 }
 

@@ -54,6 +54,7 @@ export function PhotoCarousel({
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize } = nativeEvent;
     const index = Math.round(contentOffset.x / pageWidth);
+    // Until the content has grown for a new photo, a scroll to it stops short.
     const isContentCurrent = contentSize.width >= (entries.length - 0.5) * pageWidth;
     if (isContentCurrent && index !== scrolledIndex.current && entries[index]) {
       scrolledIndex.current = index;
@@ -96,5 +97,5 @@ export function PhotoCarousel({
 
 const styles = StyleSheet.create({
   list: { flex: 1, minHeight: 200 },
-  page: { height: '100%', flexDirection: 'row' },
+  page: { flexDirection: 'row' },
 });

@@ -7,10 +7,10 @@ import { joinLabels } from '../../../i18n/labels';
 import { createStyles } from '../../../shared/theme/createStyles';
 import { AppPressable } from '../../../shared/ui/AppPressable';
 import { AppText } from '../../../shared/ui/AppText';
-import { usePhotoCaption } from '../hooks/usePhotoCaption';
+import { useCaptionParts } from '../hooks/usePhotoCaption';
 import { useSelectedEntry } from '../hooks/useSelectedEntry';
 import { ComparisonSlider } from './ComparisonSlider';
-import { CAPTION_MAX_FONT_SCALE, PhotoCaption } from './PhotoCaption';
+import { CAPTION_MAX_FONT_SCALE } from './PhotoCaption';
 import { PhotoLabel } from './PhotoLabel';
 import type { PhotoSeriesProps } from './PhotoSeriesScreen';
 import { ThumbnailStrip } from './ThumbnailStrip';
@@ -28,12 +28,14 @@ interface SideTabProps {
 function SideTab({ side, entry, activeSide, onSelect }: SideTabProps) {
   const { t } = useTranslation('photos');
   const styles = useStyles();
-  const caption = usePhotoCaption(entry);
+  const { dayText, dateText, stageText } = useCaptionParts(entry);
+  const title = joinLabels(t(`compare.${side}`), dayText);
+  const subtitle = joinLabels(dateText, stageText);
   const isActive = side === activeSide;
   return (
     <AppPressable
       role="tab"
-      aria-label={joinLabels(t(`compare.${side}`), caption)}
+      aria-label={joinLabels(title, subtitle)}
       aria-selected={isActive}
       onPress={() => onSelect(side)}
       style={[styles.tab, isActive && styles.activeTab]}
@@ -43,9 +45,15 @@ function SideTab({ side, entry, activeSide, onSelect }: SideTabProps) {
         color={isActive ? 'primary' : 'text'}
         maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE}
       >
-        {t(`compare.${side}`)}
+        {title}
       </AppText>
-      <PhotoCaption entry={entry} variant="secondary" color="textSecondary" />
+      <AppText
+        variant="secondary"
+        color="textSecondary"
+        maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE}
+      >
+        {subtitle}
+      </AppText>
     </AppPressable>
   );
 }

@@ -61,7 +61,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     width: '100%',
     height: '100%',
     justifyContent: 'center',
-    backgroundColor: colors.control,
+    backgroundColor: colors.surfaceRaised,
   },
   image: { width: '100%', height: '100%' },
   missing: { alignItems: 'center', gap: spacing.sm },

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-const FRAME_DURATION_MS = 800;
+export const FRAME_DURATION_MS = 800;
 const MAX_SPEED = 4;
 
 /** Steps through `frameCount` frames once. It starts by itself unless motion is reduced. */

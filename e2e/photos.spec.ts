@@ -1,0 +1,123 @@
+import type { Page } from '@playwright/test';
+import {
+  chooseFromLibrary,
+  createDatedJpeg,
+  createJpeg,
+  getCardImage,
+  openPhotos,
+  takePhoto,
+  type ImageFile,
+} from './support/photos';
+import { expect, reloadApp, test } from './support/test';
+
+const NOW = '2027-03-18T10:00:00+01:00';
+/** The demo library's Monstera started on February 21 and has no photo. */
+const MONSTERA_DAY_NUMBER = 26;
+
+/** An APP1 segment with one big-endian TIFF entry: tag 0x0112 (orientation) is 6. */
+const EXIF_ORIENTATION_6 = Buffer.from(
+  'ffe10022' +
+    '457869660000' +
+    '4d4d002a00000008' +
+    '0001' +
+    '011200030000000100060000' +
+    '00000000',
+  'hex',
+);
+
+function addExifOrientation(file: ImageFile): ImageFile {
+  const [startMarker, segments] = [file.buffer.subarray(0, 2), file.buffer.subarray(2)];
+  return { ...file, buffer: Buffer.concat([startMarker, EXIF_ORIENTATION_6, segments]) };
+}
+
+/** Reads the stored file behind the only card of the timeline. */
+function inspectStoredPhoto(page: Page) {
+  const image = page.getByRole('button', { name: /^Open photo/ }).locator('img');
+  return image.evaluate(async ({ src }: HTMLImageElement) => {
+    const blob = await (await fetch(src)).blob();
+    const bitmap = await createImageBitmap(blob);
+    const { width, height } = bitmap;
+    const context = new OffscreenCanvas(width, height).getContext('2d');
+    context?.drawImage(bitmap, 0, 0);
+    const [red = 0] = context?.getImageData(width - 10, 10, 1, 1).data ?? [];
+    const hasExif = (await blob.text()).includes('Exif');
+    return { type: blob.type, width, height, isTopRightRed: red > 200, hasExif };
+  });
+}
+
+async function dragMouse(page: Page, start: [number, number], end: [number, number]) {
+  await page.mouse.move(...start);
+  await page.mouse.down();
+  await page.mouse.move(...end, { steps: 12 });
+  await page.mouse.up();
+}
+
+test.beforeEach(({ openApp }) => openApp({ sample: 'demo', now: NOW }));
+
+test('adds a progress photo in three taps from Home, and keeps it after a reload', async ({
+  page,
+}) => {
+  await page.getByRole('button', { name: /^Monstera/ }).click();
+  await page.getByRole('button', { name: 'Photo', exact: true }).click();
+  await page.getByRole('button', { name: 'Take photo' }).click();
+  await expect(page.getByText('Photo added')).toBeVisible();
+
+  await reloadApp(page);
+  await openPhotos(page, 'Monstera');
+  await expect(getCardImage(page, MONSTERA_DAY_NUMBER)).toBeAttached();
+});
+
+test('stores a 4000×3000 photo with EXIF orientation 6 upright at 1536×2048', async ({ page }) => {
+  await openPhotos(page, 'Monstera');
+  await chooseFromLibrary(page, [addExifOrientation(await createJpeg(page, 4000, 3000))]);
+
+  // A quarter turn clockwise moves the red left half to the top.
+  expect(await inspectStoredPhoto(page)).toEqual({
+    type: 'image/jpeg',
+    width: 1536,
+    height: 2048,
+    isTopRightRed: true,
+    hasExif: false,
+  });
+});
+
+test('scrolls the timeline to a photo that was just added', async ({ page }) => {
+  await openPhotos(page, 'Golden pothos');
+  await takePhoto(page);
+  await expect(page.getByText(/^Day 18 ·/)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('radio', { name: /Day 18/ })).toBeChecked();
+});
+
+test('scrolls the timeline to a library photo at the date when it was taken', async ({ page }) => {
+  await openPhotos(page, 'Golden pothos');
+  await chooseFromLibrary(page, [await createDatedJpeg(page, '2027-03-05T14:00:00+01:00')]);
+  await expect(page.getByText(/^Day 5 · Mar 5/)).toBeInViewport({ ratio: 1 });
+});
+
+test('selects the thumbnail of the photo that the timeline is scrolled to', async ({ page }) => {
+  await openPhotos(page, 'Golden pothos');
+  await page.getByRole('button', { name: /^Open photo: Day 1 / }).hover();
+  await page.mouse.wheel(350, 0);
+  await expect(page.getByRole('radio', { name: /Day 4/ })).toBeChecked();
+});
+
+test('swipes to the next photo in the viewer, and drags down to close it', async ({ page }) => {
+  await openPhotos(page, 'Golden pothos');
+  await page.getByRole('button', { name: /^Open photo: Day 1 / }).click();
+  await expect(page.getByTestId('photo-pager').locator('img').first()).toBeAttached();
+
+  await dragMouse(page, [360, 420], [30, 420]);
+  await expect(page.getByText('2 of 5')).toBeVisible();
+
+  await dragMouse(page, [195, 300], [195, 600]);
+  await expect(page.getByRole('tab', { name: 'Photos' })).toBeVisible();
+});
+
+test('drags the divider between the compared photos', async ({ page }) => {
+  await openPhotos(page, 'Golden pothos');
+  await page.getByRole('button', { name: 'Compare' }).click();
+  await expect(page.getByRole('slider').locator('img')).toHaveCount(2);
+
+  await dragMouse(page, [195, 350], [2, 350]);
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '0');
+});
