@@ -74,8 +74,14 @@ test('reminders of a cutting', async ({ page, openApp, captureScreenshot }) => {
   await captureScreenshot('reminders-discard');
   await clickButton(page, 'Discard');
 
-  await clickButton(page, 'Delete: Root check');
-  await clickButton(page, 'Delete: Water change');
+  await clickButton(page, 'Edit: Root check');
+  await captureScreenshot('reminders-edit');
+  await clickButton(page, 'Delete reminder');
+  await clickButton(page, 'Snooze: Water change');
+  await captureScreenshot('reminders-snooze');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Edit: Water change');
+  await clickButton(page, 'Delete reminder');
   await captureScreenshot('reminders-empty');
 });
 
@@ -85,7 +91,7 @@ test('denied permission and long names', async ({ page, openApp, captureScreensh
     const { services, store } = window.preview;
     services.notifier.setPermission('denied');
     services.device.emitResume();
-    const longName = 'Philodendron hederaceum Brasil from the long vine by a window'.slice(0, 60);
+    const longName = 'Philodendron hederaceum Brasil from the long vine by my door';
     const payload = store.getState().library.aggregates.map(aggregate => ({
       ...aggregate,
       cutting: { ...aggregate.cutting, parentPlant: longName, label: longName },
@@ -95,4 +101,7 @@ test('denied permission and long names', async ({ page, openApp, captureScreensh
   await clickTab(page, /^Tasks/);
   await clickButton(page, 'Allow notifications');
   await captureScreenshot('tasks-denied-long-names');
+  await clickTab(page, 'Settings');
+  await page.getByText('Default reminder time').scrollIntoViewIfNeeded();
+  await captureScreenshot('reminders-settings');
 });

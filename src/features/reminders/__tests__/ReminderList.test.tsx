@@ -128,11 +128,36 @@ it('pauses a reminder', async () => {
 it('deletes a reminder, with Undo', async () => {
   await openReminders((await launchWithReminder()).app);
 
-  await press('button', 'Delete: Water change');
+  await press('button', 'Edit: Water change');
+  await press('button', 'Delete reminder');
   await screen.findByText('No reminders');
   await press('button', 'Undo');
 
   expect(await screen.findByRole('button', { name: 'Edit: Water change' })).toBeOnTheScreen();
+});
+
+describe('Settings', () => {
+  it('shows a denied permission and links to the system settings', async () => {
+    const { app } = await addReminderWithDeniedPermission();
+    await press('button', 'Back');
+    await press('tab', 'Settings');
+
+    await press('button', 'Notifications, Blocked');
+
+    expect(app.services.device.systemSettingsOpenCount).toBe(1);
+  });
+
+  it('cancels the notifications when reminders are turned off for this device', async () => {
+    const { app } = await launchWithReminder();
+    const { pendingById } = app.services.notifier;
+    renderApp(app);
+    await press('tab', 'Settings');
+    await waitFor(() => expect(pendingById.size).toBe(4));
+
+    await press('switch', 'Remind me on this device');
+
+    await waitFor(() => expect(pendingById.size).toBe(0));
+  });
 });
 
 describe('a tap on a notification', () => {

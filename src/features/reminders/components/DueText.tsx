@@ -11,7 +11,7 @@ export function DueText({ dueDate, today }: { dueDate: CalendarDate; today: Cale
   const { t } = useTranslation();
   const isOverdue = dueDate < today;
   return (
-    <AppText variant="secondaryStrong" color={isOverdue ? 'danger' : 'text'}>
+    <>
       {isOverdue && (
         <>
           <Icon name="alert-circle" color="danger" size={13} />
@@ -21,6 +21,6 @@ export function DueText({ dueDate, today }: { dueDate: CalendarDate; today: Cale
       <AppText variant="secondaryStrong" color={isOverdue ? 'danger' : 'text'}>
         {getDueLabel(t, dueDate, today)}
       </AppText>
-    </AppText>
+    </>
   );
 }

@@ -10,11 +10,7 @@ import { Button } from '../../../shared/ui/Button';
 import { MenuSheet } from '../../../shared/ui/MenuSheet';
 import { runUndoableAction } from '../../../store/feedback/undoThunks';
 import { useAppDispatch } from '../../../store/hooks';
-import {
-  deleteReminder,
-  pauseReminder,
-  resumeReminder,
-} from '../../../store/reminders/reminderThunks';
+import { pauseReminder, resumeReminder } from '../../../store/reminders/reminderThunks';
 import { useReminderStatus } from '../hooks/useReminderStatus';
 import { useSnoozeActions } from '../hooks/useSnoozeActions';
 import { ReminderFormSheet } from './ReminderFormSheet';
@@ -73,9 +69,6 @@ export function ReminderCard({ aggregate, reminder }: ReminderCardProps) {
                 runAction(resumeReminder, t('list.resumedNotice')),
               )
             : renderAction(t('list.pause'), () => runAction(pauseReminder, t('list.pausedNotice')))}
-          {renderAction(tCommon('delete'), () =>
-            runAction(deleteReminder, t('list.deletedNotice')),
-          )}
         </View>
       )}
       <MenuSheet

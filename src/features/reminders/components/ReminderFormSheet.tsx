@@ -7,11 +7,13 @@ import { DEFAULT_REMINDERS, type ReminderTemplate } from '../../../domain/defaul
 import { isLive, type Reminder } from '../../../domain/records';
 import type { ReminderDetails } from '../../../domain/reminderActions';
 import { getTaskName, type Translate } from '../../../i18n/labels';
+import { Button } from '../../../shared/ui/Button';
 import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { selectPreferences } from '../../../store/documents/documentThunks';
+import { runUndoableAction } from '../../../store/feedback/undoThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { saveReminder } from '../../../store/reminders/reminderThunks';
+import { deleteReminder, saveReminder } from '../../../store/reminders/reminderThunks';
 import { ReminderForm } from './ReminderForm';
 
 const BLANK_TEMPLATE: ReminderTemplate = { kind: 'custom', title: '', intervalDays: 7 };
@@ -62,6 +64,13 @@ export function ReminderFormSheet({ aggregate, reminder, onClose }: ReminderForm
     }
   }
 
+  // Delete is here, not on the card, where a double tap would also delete the card that moves up.
+  function deleteWithUndo(): void {
+    onClose();
+    const deletion = deleteReminder(aggregate.id, reminderId);
+    void dispatch(runUndoableAction(deletion, t('list.deletedNotice')));
+  }
+
   return (
     <>
       <Sheet
@@ -74,6 +83,14 @@ export function ReminderFormSheet({ aggregate, reminder, onClose }: ReminderForm
           onDirtyChange={setIsDirty}
           onSubmit={saveDetails}
         />
+        {reminder && (
+          <Button
+            variant="text"
+            icon="trash-can-outline"
+            label={t('form.delete')}
+            onPress={deleteWithUndo}
+          />
+        )}
       </Sheet>
       <ConfirmSheet
         isOpen={isConfirmingDiscard}

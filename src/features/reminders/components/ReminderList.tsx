@@ -5,7 +5,7 @@ import { isLive } from '../../../domain/records';
 import { normalizeText } from '../../../domain/text';
 import { CuttingIllustration } from '../../../shared/illustration/CuttingIllustration';
 import { Banner } from '../../../shared/ui/Banner';
-import { Button, type ButtonAction } from '../../../shared/ui/Button';
+import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { ScreenScrollView } from '../../../shared/ui/ScreenScrollView';
 import { NotificationBanner } from './NotificationBanner';
@@ -20,40 +20,34 @@ export function ReminderList({ aggregate }: { aggregate: CuttingAggregate }) {
   const { archived, method, stage, parentPlant } = aggregate.cutting;
   // Insertion order, so that completing a reminder does not move its card.
   const reminders = aggregate.reminders.filter(isLive);
-  const addAction: ButtonAction = {
-    label: t('list.add'),
-    icon: 'plus',
-    onPress: () => setIsAdding(true),
-  };
+
+  const banners = archived ? (
+    <Banner icon="archive-outline" message={t('list.archived')} />
+  ) : (
+    <>
+      <NotificationBanner />
+      <PauseBanner />
+    </>
+  );
+  const emptyState = (
+    <EmptyState
+      isInline
+      illustration={
+        <CuttingIllustration method={method} stage={stage} seed={normalizeText(parentPlant)} />
+      }
+      title={t('list.emptyTitle')}
+      message={t(archived ? 'list.archived' : 'list.emptyMessage')}
+    />
+  );
 
   return (
-    <>
-      {reminders.length === 0 ? (
-        <EmptyState
-          illustration={
-            <CuttingIllustration method={method} stage={stage} seed={normalizeText(parentPlant)} />
-          }
-          title={t('list.emptyTitle')}
-          message={t(archived ? 'list.archived' : 'list.emptyMessage')}
-          action={archived ? undefined : addAction}
-        />
-      ) : (
-        <ScreenScrollView>
-          {archived ? (
-            <Banner icon="archive-outline" message={t('list.archived')} />
-          ) : (
-            <>
-              <NotificationBanner />
-              <PauseBanner />
-            </>
-          )}
-          {reminders.map(reminder => (
-            <ReminderCard key={reminder.id} aggregate={aggregate} reminder={reminder} />
-          ))}
-          {!archived && <Button {...addAction} />}
-        </ScreenScrollView>
-      )}
+    <ScreenScrollView>
+      {reminders.length > 0 ? banners : emptyState}
+      {reminders.map(reminder => (
+        <ReminderCard key={reminder.id} aggregate={aggregate} reminder={reminder} />
+      ))}
+      {!archived && <Button icon="plus" label={t('list.add')} onPress={() => setIsAdding(true)} />}
       {isAdding && <ReminderFormSheet aggregate={aggregate} onClose={() => setIsAdding(false)} />}
-    </>
+    </ScreenScrollView>
   );
 }

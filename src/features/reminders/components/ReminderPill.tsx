@@ -8,6 +8,7 @@ import { TaskPill } from '../../../shared/ui/TaskPill';
 import { useReminderStatus } from '../hooks/useReminderStatus';
 import { DoneButton } from './DoneButton';
 import { DueText } from './DueText';
+import { StatusLine } from './StatusLine';
 
 interface ReminderPillProps {
   aggregate: CuttingAggregate;
@@ -29,15 +30,13 @@ export function ReminderPill({ aggregate: { cutting }, reminder, detail }: Remin
       tint={isInactive ? 'textSecondary' : tint}
       title={getTaskName(t, reminder)}
       subtitle={
-        <>
-          {t('interval', { count: reminder.intervalDays })}
-          {' · '}
+        <StatusLine label={t('interval', { count: reminder.intervalDays })}>
           {isInactive ? (
             <AppText variant="secondaryStrong">{tReminders('list.paused')}</AppText>
           ) : (
             <DueText dueDate={dueDate} today={today} />
           )}
-        </>
+        </StatusLine>
       }
       detail={detail}
       trailing={!isInactive && <DoneButton cutting={cutting} reminder={reminder} />}

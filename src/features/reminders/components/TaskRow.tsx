@@ -9,6 +9,7 @@ import { TaskPill } from '../../../shared/ui/TaskPill';
 import type { TaskItem } from '../taskListItems';
 import { DoneButton } from './DoneButton';
 import { DueText } from './DueText';
+import { StatusLine } from './StatusLine';
 
 interface TaskRowProps {
   item: TaskItem;
@@ -44,13 +45,7 @@ export function TaskRow({ item: { task, status }, today, onPress, onDonePress }:
       icon={EVENT_APPEARANCES[reminder.kind].icon}
       tint={isCompleted ? 'textSecondary' : EVENT_APPEARANCES[reminder.kind].tint}
       title={getCuttingName(t, cutting)}
-      subtitle={
-        <>
-          {getTaskName(t, reminder)}
-          {' · '}
-          {renderStatus()}
-        </>
-      }
+      subtitle={<StatusLine label={getTaskName(t, reminder)}>{renderStatus()}</StatusLine>}
       detail={getCuttingQualifier(cutting)}
       onPress={() => onPress(task)}
       trailing={
