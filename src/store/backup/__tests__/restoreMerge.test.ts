@@ -153,6 +153,17 @@ describe('an event that was deleted since the backup', () => {
   });
 });
 
+it('schedules the notifications of restored reminders', async () => {
+  const { cuttingId, zip } = await createBackupOfOneCutting();
+  const targetApp = await launchApp();
+
+  await restoreFromZip(targetApp, zip);
+
+  expect(targetApp.services.notifier.listPending().map(({ target }) => target)).toContainEqual(
+    expect.objectContaining({ reminderId: getReminder(targetApp, cuttingId, 'water_change').id }),
+  );
+});
+
 it('passes the free limit without unlocking the app', async () => {
   const app = await launchApp();
   await unlockApp(app);
