@@ -10,7 +10,7 @@ import { selectVisibleAggregates } from '../../src/store/library/librarySelector
 import { updateAggregates } from '../../src/store/library/updateAggregates';
 import type { FakeServices } from '../fakes/createFakeServices';
 
-type App = RunningApp<FakeServices>;
+type App = Pick<RunningApp<FakeServices>, 'services' | 'store'>;
 
 export type ZipFiles = Record<string, Uint8Array>;
 

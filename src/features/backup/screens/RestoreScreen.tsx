@@ -47,6 +47,12 @@ export function RestoreScreen() {
       <RestoreLayout>
         {jobState.progress || plan ? (
           <ScreenScrollView>
+            <EmptyState
+              isInline
+              illustration={<CuttingIllustration method="water" stage={4} />}
+              title={t(plan ? 'restore.restoringTitle' : 'restore.checkingTitle')}
+              message={t(plan ? 'restore.restoringMessage' : 'restore.checkingMessage')}
+            />
             <Card>
               <JobProgressView progress={jobState.progress} />
             </Card>
