@@ -5,6 +5,7 @@ import {
   createJpeg,
   getCardImage,
   openPhotos,
+  saveDatedFile,
   takePhoto,
   type ImageFile,
 } from './support/photos';
@@ -69,7 +70,8 @@ test('adds a progress photo in three taps from Home, and keeps it after a reload
 
 test('stores a 4000×3000 photo with EXIF orientation 6 upright at 1536×2048', async ({ page }) => {
   await openPhotos(page, 'Monstera');
-  await chooseFromLibrary(page, [addExifOrientation(await createJpeg(page, 4000, 3000))]);
+  const filePath = await saveDatedFile(addExifOrientation(await createJpeg(page, 4000, 3000)), NOW);
+  await chooseFromLibrary(page, [filePath]);
 
   // A quarter turn clockwise moves the red left half to the top.
   expect(await inspectStoredPhoto(page)).toEqual({
@@ -118,6 +120,25 @@ test('drags the divider between the compared photos', async ({ page }) => {
   await page.getByRole('button', { name: 'Compare' }).click();
   await expect(page.getByRole('slider').locator('img')).toHaveCount(2);
 
-  await dragMouse(page, [195, 350], [2, 350]);
-  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '0');
+  // The photo is 358 points wide and starts at 16.
+  await dragMouse(page, [195, 350], [16 + 358 / 4, 350]);
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '25');
+});
+
+test('downloads a mirrored photo on a second device that has only its record', async ({
+  context,
+  openApp,
+}) => {
+  // With sync on, the first device mirrors the demo photos.
+  await openApp({ sync: 'memory' });
+  const secondPage = await context.newPage();
+  await openApp({ device: 'b', sample: 'demo', now: NOW }, secondPage);
+  await secondPage.evaluate(() => window.preview.services.mediaStore.removeAll());
+  await reloadApp(secondPage);
+  await openPhotos(secondPage, 'Golden pothos');
+  await expect(secondPage.getByText('This photo is on another device').first()).toBeVisible();
+
+  await openApp({ device: 'b', sync: 'memory' }, secondPage);
+  await openPhotos(secondPage, 'Golden pothos');
+  await expect(getCardImage(secondPage, 1)).toBeAttached();
 });

@@ -48,10 +48,14 @@ export async function createJpeg(page: Page, width: number, height: number): Pro
   return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer };
 }
 
-/** Returns the path of a JPEG that the preview's library reports as taken at `takenAt`. */
-export async function createDatedJpeg(page: Page, takenAt: string): Promise<string> {
+/** Returns the path of a copy of `file` that the preview's library reports as taken at `takenAt`. */
+export async function saveDatedFile(file: ImageFile, takenAt: string): Promise<string> {
   const filePath = test.info().outputPath(`${Date.parse(takenAt)}.jpg`);
-  await writeFile(filePath, (await createJpeg(page, 300, 400)).buffer);
+  await writeFile(filePath, file.buffer);
   await utimes(filePath, new Date(takenAt), new Date(takenAt));
   return filePath;
+}
+
+export async function createDatedJpeg(page: Page, takenAt: string): Promise<string> {
+  return saveDatedFile(await createJpeg(page, 300, 400), takenAt);
 }

@@ -17,7 +17,7 @@ function selectCanMirror({ library, syncStatus }: RootState): boolean {
 
 /** Keeps the mirror and each photo's `syncState` current while sync is active, with backoff. */
 export function watchPhotoMirror(): AppThunk<Unsubscribe> {
-  return (dispatch, getState, { services: { clock, device } }) => {
+  return (dispatch, getState, { services: { clock, connectivity, device } }) => {
     let retryCount = 0;
 
     function canMirror(): boolean {
@@ -51,6 +51,7 @@ export function watchPhotoMirror(): AppThunk<Unsubscribe> {
       dispatch(watchSelector(state => state.photos.fileHoldCount === 0, requestMirroring)),
       dispatch(watchPhotoRecords(requestMirroring)),
       clock.subscribeToChanges(requestMirroring),
+      connectivity.subscribeToChanges(requestMirroring),
       device.subscribeToResume(requestMirroring),
       () => job.stop(),
     ]);

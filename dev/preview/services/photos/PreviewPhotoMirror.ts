@@ -1,3 +1,4 @@
+import type { Connectivity } from '../../../../src/services/Connectivity';
 import type { MediaStore, PhotoMirror } from '../../../../src/services/MediaStore';
 
 /** Stands in for iCloud with the directory that dev/preview/mediaDirectoryPlugin.mts serves. */
@@ -5,7 +6,7 @@ export class PreviewPhotoMirror implements PhotoMirror {
   constructor(
     private readonly mediaStore: MediaStore,
     private readonly userName: string,
-    private readonly getIsOnline: () => boolean,
+    private readonly connectivity: Connectivity,
   ) {}
 
   async upload(photoId: string) {
@@ -40,7 +41,7 @@ export class PreviewPhotoMirror implements PhotoMirror {
   }
 
   private async sendRequest(method: string, photoId: string, body?: Blob): Promise<Response> {
-    if (!this.getIsOnline()) {
+    if (!this.connectivity.isOnline()) {
       throw new Error('The preview is offline');
     }
     const url = `/media/${encodeURIComponent(this.userName)}/${photoId}`;

@@ -24,10 +24,18 @@ export function ComparisonSlider({ before, after }: { before: Photo; after: Phot
   // The value that screen readers announce, updated when the divider comes to rest.
   const [restingPercent, setRestingPercent] = useState(INITIAL_PERCENT);
 
+  function moveDivider({ x }: { x: number }): void {
+    'worklet';
+    percent.set(clamp((x / width.get()) * 100, 0, 100));
+  }
+
   const drag = Gesture.Pan()
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onUpdate(({ x }) => percent.set(clamp((x / width.get()) * 100, 0, 100)))
-    .onEnd(() => scheduleOnRN(setRestingPercent, Math.round(percent.get())));
+    .onUpdate(moveDivider)
+    .onEnd(event => {
+      moveDivider(event);
+      scheduleOnRN(setRestingPercent, Math.round(percent.get()));
+    });
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
   fitContainer,
@@ -32,6 +33,7 @@ export function PhotoPager({
 }: PhotoPagerProps) {
   const galleryRef = useRef<GalleryRefType>(null);
   const shownIndex = useRef(selectedIndex);
+  const pullDistance = useSharedValue(0);
   const { width, height } = useWindowDimensions();
 
   useEffect(() => {
@@ -51,11 +53,13 @@ export function PhotoPager({
   const handleVerticalPull = useCallback(
     ({ translateY, released }: VerticalPullOptions) => {
       'worklet';
-      if (released && Math.abs(translateY) > CLOSE_DISTANCE) {
+      // After the release, this is called for each frame of the photo's way back.
+      if (released && pullDistance.get() > CLOSE_DISTANCE) {
         scheduleOnRN(onDragClose);
       }
+      pullDistance.set(released ? 0 : Math.abs(translateY));
     },
-    [onDragClose],
+    [onDragClose, pullDistance],
   );
 
   const renderPhoto = useCallback(

@@ -19,7 +19,7 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const toggleControls = useCallback(() => setAreControlsShown(isShown => !isShown), []);
-  // A drag reports its release on several frames, and only the first may go back.
+  // A second call during the closing transition would leave the screen below too.
   const closeViewer = useCallback(() => {
     if (navigation.isFocused()) {
       navigation.goBack();

@@ -106,6 +106,17 @@ describe('uploading', () => {
     expect(getStoredPhoto()?.syncState).toBe('synced');
   });
 
+  it('uploads at once on reconnecting', async () => {
+    app.services.connectivity.setOnline(false);
+    mirror.faults.error = new Error('Offline');
+    await setSyncActive(true);
+
+    mirror.faults.error = null;
+    app.services.connectivity.setOnline(true);
+    await runDueJobs();
+    expect(getStoredPhoto()?.syncState).toBe('synced');
+  });
+
   it('does not claim an upload for a photo without a file', async () => {
     await app.services.mediaStore.remove(photo.id);
     await setSyncActive(true);
