@@ -14,6 +14,8 @@ import { expect, reloadApp, test } from './support/test';
 const NOW = '2027-03-18T10:00:00+01:00';
 /** The demo library's Monstera started on February 21 and has no photo. */
 const MONSTERA_DAY_NUMBER = 26;
+const DRAG_STEP_COUNT = 24;
+const DRAG_STEP_DURATION_MS = 10;
 
 /** An APP1 segment with one big-endian TIFF entry: tag 0x0112 (orientation) is 6. */
 const EXIF_ORIENTATION_6 = Buffer.from(
@@ -46,11 +48,30 @@ function inspectStoredPhoto(page: Page) {
   });
 }
 
+/**
+ * The viewer reads a drag's direction from its initial velocity. The drag therefore accelerates
+ * from rest, and its events carry fixed timestamps that a busy machine cannot stretch.
+ */
 async function dragMouse(page: Page, start: [number, number], end: [number, number]) {
-  await page.mouse.move(...start);
-  await page.mouse.down();
-  await page.mouse.move(...end, { steps: 12 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  const startTimeMs = Date.now();
+
+  async function sendEvent(type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', step: number) {
+    const progress = (step / DRAG_STEP_COUNT) ** 2;
+    await session.send('Input.dispatchMouseEvent', {
+      type,
+      x: start[0] + (end[0] - start[0]) * progress,
+      y: start[1] + (end[1] - start[1]) * progress,
+      button: 'left',
+      timestamp: (startTimeMs + step * DRAG_STEP_DURATION_MS) / 1000,
+    });
+  }
+
+  await sendEvent('mousePressed', 0);
+  for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
+    await sendEvent('mouseMoved', step);
+  }
+  await sendEvent('mouseReleased', DRAG_STEP_COUNT);
 }
 
 test.beforeEach(({ openApp }) => openApp({ sample: 'demo', now: NOW }));
