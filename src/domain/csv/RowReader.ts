@@ -29,10 +29,18 @@ export interface ReadOptions {
   vocabulary: Vocabulary;
 }
 
-/** Accepts "3", "x3", "3x" and "3.0". Three decimal zeros could be a thousands group. */
-const QUANTITY_PATTERN = /^[x×+]?(\d+)(?:[.,]0{1,2})?[x×]?$/i;
-/** No valid date, number or term is longer, so longer cells skip normalization. */
+const NUMBER_PATTERN = /^[+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?$/i;
+/** "1.000" is one or a thousand, depending on the locale. */
+const THOUSANDS_GROUP_PATTERN = /[.,]\d{3}$/;
+/** No valid number or term is longer, so the rest of a cell is not normalized. */
 const MAX_VALUE_LENGTH = 200;
+
+/** Reads "3", "3.0", "3,0" and "3E+00". Returns NaN for other text. */
+function parseNumber(text: string): number {
+  return NUMBER_PATTERN.test(text) && !THOUSANDS_GROUP_PATTERN.test(text)
+    ? Number(text.replace(',', '.'))
+    : NaN;
+}
 
 /** Reads one row's cells. Each method returns null for an empty or bad cell, and records why. */
 export class RowReader {
@@ -62,8 +70,8 @@ export class RowReader {
 
   findTerm<Value>(field: MatchableField, terms: TermMap<Value>): Value | undefined {
     const cell = this.getCell(field).slice(0, MAX_VALUE_LENGTH);
-    // Some tools write whole numbers as "4.0".
-    return terms.get(toTermKey(cell.replace(/^(\d)[.,]0+$/, '$1')));
+    // A term key drops punctuation, which would turn -3 into 3.
+    return terms.get(NUMBER_PATTERN.test(cell) ? String(parseNumber(cell)) : toTermKey(cell));
   }
 
   readId(field: Field): string | null {
@@ -91,9 +99,11 @@ export class RowReader {
     if (this.isBlank('quantity')) {
       return null;
     }
-    const text = this.getCell('quantity').normalize('NFKC').replace(/\s/g, '');
-    const quantity = Number(QUANTITY_PATTERN.exec(text)?.[1]);
-    return quantity >= 1 && quantity <= LIMITS.quantity
+    const text = this.getCell('quantity')
+      .normalize('NFKC')
+      .replace(/^[x×]|[x×]$/i, '');
+    const quantity = parseNumber(text.trim());
+    return Number.isInteger(quantity) && quantity >= 1 && quantity <= LIMITS.quantity
       ? quantity
       : this.reportProblem('invalid_quantity', 'quantity', LIMITS.quantity);
   }

@@ -13,7 +13,7 @@ import { waitForLibrary } from '../library/waitForLibrary';
 import type { AppThunk } from '../types';
 import { forEachInSlices } from './timeSlices';
 
-const ROWS_PER_WRITE = 200;
+const ROWS_PER_WRITE = 100;
 
 function* generateRowBatches(
   aggregates: readonly CuttingAggregate[],

@@ -5,11 +5,14 @@ import { useFormatters } from '../../../shared/format/useFormatters';
 import { createStyles } from '../../../shared/theme/createStyles';
 import { AppText } from '../../../shared/ui/AppText';
 import { Card } from '../../../shared/ui/Card';
-import { Divider } from '../../../shared/ui/Divider';
 import { IconButton } from '../../../shared/ui/IconButton';
 import type { PickedSheet } from '../../../store/csv/readSheet';
 
-const COUNTED_STATUSES: readonly RowStatus[] = ['new', 'existing', 'invalid'];
+/** The counts add up to the file's rows. The rarer statuses appear only when a row has them. */
+function listCountedStatuses(plan: ImportPlan): RowStatus[] {
+  const rareStatuses = (['locked', 'deleted'] as const).filter(status => plan[status].length > 0);
+  return ['new', 'existing', 'invalid', ...rareStatuses];
+}
 
 interface FileSummaryProps {
   sheet: PickedSheet;
@@ -47,24 +50,21 @@ export function FileSummary({
         />
       </View>
       {plan && (
-        <>
-          <Divider />
-          <View style={styles.counts}>
-            {COUNTED_STATUSES.map(status => (
-              <View key={status} accessible style={styles.count}>
-                <AppText
-                  variant="title"
-                  color={status === 'invalid' && plan.invalid.length > 0 ? 'danger' : 'text'}
-                >
-                  {plan[status].length.toLocaleString(localeTag)}
-                </AppText>
-                <AppText variant="secondary" color="textSecondary">
-                  {t(`status.${status}`)}
-                </AppText>
-              </View>
-            ))}
-          </View>
-        </>
+        <View style={styles.counts}>
+          {listCountedStatuses(plan).map(status => (
+            <View key={status} accessible style={styles.count}>
+              <AppText
+                variant="title"
+                color={status === 'invalid' && plan.invalid.length > 0 ? 'danger' : 'text'}
+              >
+                {plan[status].length.toLocaleString(localeTag)}
+              </AppText>
+              <AppText variant="secondary" color="textSecondary">
+                {t(`status.${status}`)}
+              </AppText>
+            </View>
+          ))}
+        </View>
       )}
     </Card>
   );

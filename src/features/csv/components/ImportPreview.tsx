@@ -84,12 +84,6 @@ export function ImportPreview({
           onChange={dateOrder => updateChoices({ dateOrder })}
         />
       )}
-      <ColumnMatcher
-        sheet={sheet}
-        mapping={choices.mapping}
-        onChange={mapping => updateChoices({ mapping })}
-      />
-      <ImportOptionRows plan={plan} choices={choices} onChange={updateChoices} />
       {plan.locked.length > 0 && (
         <Banner
           icon="lock-outline"
@@ -97,6 +91,12 @@ export function ImportPreview({
           action={{ label: t('preview.unlock'), onPress: () => dispatch(upgradeSheetOpened()) }}
         />
       )}
+      <ColumnMatcher
+        sheet={sheet}
+        mapping={choices.mapping}
+        onChange={mapping => updateChoices({ mapping })}
+      />
+      <ImportOptionRows plan={plan} choices={choices} onChange={updateChoices} />
     </View>
   );
   const idleLabel = t(parsedSheet.rows ? 'import.nothingNew' : 'import.confirmPending');

@@ -46,8 +46,16 @@ export function useImport() {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
-    const onProgress = (fraction: number) =>
-      setStep({ name: 'importing', percent: Math.floor(fraction * 100) });
+
+    function onProgress(fraction: number): void {
+      const percent = Math.floor(fraction * 100);
+      setStep(current =>
+        current.name === 'importing' && current.percent === percent
+          ? current
+          : { name: 'importing', percent },
+      );
+    }
+
     onProgress(0);
     const result = await dispatch(importRows(rows, options, { signal, onProgress })).catch(() => ({
       isComplete: false,
