@@ -7,7 +7,8 @@ export type TabParamList = {
   Home: undefined;
   Tasks: undefined;
   Insights: undefined;
-  Archive: undefined;
+  /** `query` opens the search with that text. */
+  Archive: { query: string } | undefined;
   Settings: undefined;
 };
 

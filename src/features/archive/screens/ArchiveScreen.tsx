@@ -16,13 +16,13 @@ import { SearchToggle } from '../../cuttings/components/list/SearchToggle';
 import { useCuttingSearch } from '../../cuttings/hooks/useCuttingSearch';
 import { useRowColumnCount } from '../../cuttings/hooks/useRowColumnCount';
 import { LibraryGate } from '../../library/LibraryGate';
-import type { ArchiveParamList } from '../ArchiveParamList';
+import type { TabParamList } from '../../../shared/navigation/routes';
 import { ArchiveRow } from '../components/ArchiveRow';
 import { OutcomeFilter } from '../components/OutcomeFilter';
 
 export function ArchiveScreen() {
   const { t } = useTranslation(['archive', 'home']);
-  const { params } = useRoute<RouteProp<ArchiveParamList>>();
+  const { params } = useRoute<RouteProp<TabParamList, 'Archive'>>();
   const columnCount = useRowColumnCount();
   const aggregates = useAppSelector(selectArchivedAggregates);
   const isLoaded = useAppSelector(state => state.library.loadStatus === 'loaded');

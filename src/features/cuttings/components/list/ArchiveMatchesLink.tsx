@@ -7,12 +7,12 @@ import { Card } from '../../../../shared/ui/Card';
 import { ListRow } from '../../../../shared/ui/ListRow';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectArchivedAggregates } from '../../../../store/library/librarySelectors';
-import type { ArchiveParamList } from '../../../archive/ArchiveParamList';
+import type { TabParamList } from '../../../../shared/navigation/routes';
 
 /** Opens the Archive with `query`. Renders nothing when no archived cutting matches it. */
 export function ArchiveMatchesLink({ query }: { query: string }) {
   const { t } = useTranslation('home');
-  const navigation = useNavigation<NavigationProp<ArchiveParamList>>();
+  const navigation = useNavigation<NavigationProp<TabParamList>>();
   const aggregates = useAppSelector(selectArchivedAggregates);
   const matchCount = useMemo(() => {
     const filter = { ...EMPTY_FILTER, query };
