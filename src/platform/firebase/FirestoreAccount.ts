@@ -30,7 +30,7 @@ import { hasErrorCode } from './hasErrorCode';
 import type { RequestTracker } from './RequestTracker';
 
 /** The SDK decodes a page without yielding to the UI. */
-const PAGE_SIZE = 250;
+const PAGE_SIZE = 100;
 
 /** A change from the cache to the server's state is reported only with this option. */
 const LISTEN_OPTIONS = { includeMetadataChanges: true };

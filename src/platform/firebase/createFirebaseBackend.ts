@@ -3,6 +3,8 @@ import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/
 import {
   connectFirestoreEmulator,
   initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
   setLogLevel,
   type FirestoreSettings,
 } from 'firebase/firestore';
@@ -40,7 +42,11 @@ export function createFirebaseBackend(settings: FirebaseSettings): SyncBackend {
       await auth.authStateReady();
       connection?.close();
       // An instance per connection, because only termination discards queued writes.
-      const firestore = initializeFirestore(app, firestoreSettings);
+      const firestore = initializeFirestore(app, {
+        ...firestoreSettings,
+        // The default cache would keep a second copy of the library, and scan it for each query.
+        localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+      });
       if (emulators) {
         connectFirestoreEmulator(firestore, emulators.host, emulators.ports.firestore);
       }
