@@ -19,7 +19,11 @@ const RETRIED_ERROR_CODES: readonly SyncErrorCode[] = [
 ];
 
 /** These describe a connection attempt, so they are void once sync is off with nothing to delete. */
-const CONNECTION_ERROR_CODES: readonly (SyncErrorCode | null)[] = ['offline', 'server_unreachable'];
+const CONNECTION_ERROR_CODES: readonly (SyncErrorCode | null)[] = [
+  'offline',
+  'server_unreachable',
+  'identity_unavailable',
+];
 
 /** Keeps at most one run alive, reports its failure, and retries with backoff. */
 export class SyncEngine {

@@ -1,7 +1,7 @@
 import type { SyncConnection } from '../services/SyncBackend';
 import { EMPTY_ACCOUNT_STATE } from '../store/documents/syncMeta';
 import { selectStoredAggregates } from '../store/library/librarySelectors';
-import { finishPendingDeletion } from './finishPendingDeletion';
+import { finishAccountDeletion } from './pendingDeletions';
 import { isAcknowledged, resetAcknowledgements } from './rules/acknowledgements';
 import { rethrowAs, SyncError } from './SyncError';
 import { getMeta, rewriteLibrary, writeMeta, type SyncRun } from './SyncRun';
@@ -40,7 +40,7 @@ async function signIn(
     return { uid, accountId };
   }
   // The identity gets a new uid once its old account is deleted.
-  await finishPendingDeletion(run, connection);
+  await finishAccountDeletion(run, connection);
   return signIn(run, connection);
 }
 

@@ -8,22 +8,25 @@ import type { AppThunk } from '../store/types';
 import { runWithSyncSuspended } from './syncThunks';
 
 /**
- * Erases the library and its photos, turns sync off, and queues the account's deletion, which the
- * engine runs once it is online. Preferences and the store's purchase are kept. A repeated call
- * finishes a failed one.
+ * Erases the library and its photos, turns sync off, and queues the deletion of the account and the
+ * mirrored photos, which the engine runs once it is online. Preferences and the store's purchase
+ * are kept. A repeated call finishes a failed one.
  */
 export function deleteAllData(): AppThunk<Promise<boolean>> {
   return runWithSyncSuspended(async (dispatch, getState, { services }) => {
-    const { ownerAccountId, pendingDeletionUid, uid } = getState().documents.syncMeta;
+    const { ownerAccountId, uid } = getState().documents.syncMeta;
     const accountId = await services.identity.getAccountId().catch(() => null);
     // Someone signed in with another platform account must not delete the owner's synced copy.
     const canDeleteAccount = uid !== null && (accountId === null || accountId === ownerAccountId);
+    const pendingDeletions = canDeleteAccount
+      ? { pendingDeletionUid: uid, pendingMirrorAccountId: ownerAccountId }
+      : {};
     await dispatch(
       updateDocument('syncMeta', {
         ...EMPTY_ACCOUNT_STATE,
+        ...pendingDeletions,
         enabled: false,
         lastError: null,
-        pendingDeletionUid: canDeleteAccount ? uid : pendingDeletionUid,
       }),
     );
     // A pending Undo would restore records.
@@ -31,10 +34,6 @@ export function deleteAllData(): AppThunk<Promise<boolean>> {
     await dispatch(clearLibrary());
     await dispatch(clearPhotoFiles());
     await dispatch(updateDocument('draft', DEFAULT_DOCUMENTS.draft));
-    // `clearPhotoFiles` leaves the mirror alone while sync is not active.
-    if (accountId !== null && accountId === ownerAccountId) {
-      await services.mediaStore.mirror?.removeAll();
-    }
     await dispatch(updateDocument('syncMeta', { ownerAccountId: null }));
   }, 'deleteAll.failed');
 }

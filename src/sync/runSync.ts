@@ -1,10 +1,10 @@
 import type { SyncBackend, SyncConnection } from '../services/SyncBackend';
 import { logDiagnostic } from '../store/documents/logDiagnostic';
-import { selectIsSyncEnabled } from '../store/syncStatus/syncSelectors';
+import { selectIsDeletionPending, selectIsSyncEnabled } from '../store/syncStatus/syncSelectors';
 import { catchUp } from './catchUp';
 import { confirmAccount } from './confirmAccount';
 import { resetOutdatedCursors } from './cursors';
-import { finishPendingDeletion } from './finishPendingDeletion';
+import { finishAccountDeletion, finishMirrorDeletion } from './pendingDeletions';
 import { findUploadableRecords } from './pendingRecords';
 import { reportPurchases } from './reportPurchases';
 import { SyncError } from './SyncError';
@@ -41,22 +41,22 @@ async function signInOnFirstLaunch(run: SyncRun, connection: SyncConnection): Pr
 /** Resolves when sync is off and has nothing left to do. Otherwise it runs until it fails or is cancelled. */
 export async function runSync(run: SyncRun, backend: SyncBackend): Promise<void> {
   const isEnabled = selectIsSyncEnabled(run.getState(), run.services.identity);
-  const { hasSignedInAnonymously, pendingDeletionUid } = getMeta(run);
-  const needsServer = isEnabled || pendingDeletionUid !== null;
+  const needsServer = isEnabled || selectIsDeletionPending(run.getState());
   if (!run.services.connectivity.isOnline()) {
     if (needsServer) {
       throw new SyncError('offline');
     }
     return;
   }
-  if (!needsServer && hasSignedInAnonymously) {
+  if (!needsServer && getMeta(run).hasSignedInAnonymously) {
     return;
   }
 
   setStatus(run, { phase: 'connecting' });
   const connection = await backend.connect();
   run.cancellation.addCleanup(() => connection.close());
-  await finishPendingDeletion(run, connection);
+  await finishAccountDeletion(run, connection);
+  await finishMirrorDeletion(run);
   await signInOnFirstLaunch(run, connection);
   if (!isEnabled) {
     return;

@@ -9,3 +9,8 @@ export function selectSyncMeta(state: RootState): SyncMeta {
 export function selectIsSyncEnabled(state: RootState, identity: PlatformIdentity): boolean {
   return selectSyncMeta(state).enabled ?? !identity.requiresConsent;
 }
+
+export function selectIsDeletionPending(state: RootState): boolean {
+  const { pendingDeletionUid, pendingMirrorAccountId } = selectSyncMeta(state);
+  return pendingDeletionUid !== null || pendingMirrorAccountId !== null;
+}

@@ -1,3 +1,4 @@
+import type { FakePhotoMirror } from '../../../dev/fakes/FakePhotoMirror';
 import { addCutting, getAggregate } from '../../../dev/testing/cuttings';
 import { MemoryEnvironment } from '../../../dev/testing/sync/MemoryEnvironment';
 import { launchDevice, SyncDevice } from '../../../dev/testing/sync/SyncDevice';
@@ -5,6 +6,7 @@ import { isLive } from '../../domain/records';
 import { deleteCutting, logEvent } from '../../store/library/cuttingThunks';
 import { updateAggregates } from '../../store/library/updateAggregates';
 import { addPhotos, pickPhotos } from '../../store/photos/photoThunks';
+import { selectIsDeletionPending } from '../../store/syncStatus/syncSelectors';
 import { deleteAllData } from '../deleteAllData';
 import { setSyncEnabled } from '../syncThunks';
 import { launchPair, restoreAggregate, syncInOrder } from './syncFixtures';
@@ -118,16 +120,28 @@ describe('delete all data', () => {
     expect(mediaStore.mirror?.container.contentByPhotoId.size).toBe(1);
 
     await device.store.dispatch(deleteAllData());
+    await device.waitUntil(state => !selectIsDeletionPending(state));
 
     expect(await mediaStore.listPhotoIds()).toEqual([]);
     expect(mediaStore.mirror?.container.contentByPhotoId.size).toBe(0);
   });
 
-  it('tells the user when iCloud cannot be cleared', async () => {
+  it('clears iCloud at a later launch when it was unavailable', async () => {
     const device = await launchWithMirroredPhoto();
-    Object.assign(device.services.mediaStore.mirror?.faults ?? {}, {
-      error: new Error('No iCloud'),
-    });
+    const mirror = device.services.mediaStore.mirror as FakePhotoMirror;
+    mirror.faults.error = new Error('iCloud is unavailable');
+    await device.store.dispatch(deleteAllData());
+    await device.waitForError('identity_unavailable');
+
+    mirror.faults.error = null;
+    await (await device.launch()).waitUntil(state => !selectIsDeletionPending(state));
+
+    expect(mirror.container.contentByPhotoId.size).toBe(0);
+  });
+
+  it('tells the user when the photo files cannot be removed', async () => {
+    const device = await launchWithMirroredPhoto();
+    device.services.mediaStore.faults.error = new Error('EIO');
 
     await device.store.dispatch(deleteAllData());
 

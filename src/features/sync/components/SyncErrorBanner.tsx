@@ -5,7 +5,7 @@ import { createStyles } from '../../../shared/theme/createStyles';
 import { Banner } from '../../../shared/ui/Banner';
 import type { SyncErrorCode } from '../../../store/documents/syncMeta';
 import { useAppSelector } from '../../../store/hooks';
-import { selectSyncMeta } from '../../../store/syncStatus/syncSelectors';
+import { selectIsDeletionPending, selectSyncMeta } from '../../../store/syncStatus/syncSelectors';
 
 function getTextKey(code: SyncErrorCode, platform: 'ios' | 'android') {
   return code === 'identity_unavailable' || code === 'sign_in_required'
@@ -18,9 +18,7 @@ export function SyncErrorBanner({ isEnabled }: { isEnabled: boolean }) {
   const styles = useStyles();
   const { platform } = useServices().device;
   const lastError = useAppSelector(state => selectSyncMeta(state).lastError);
-  const isDeletionPending = useAppSelector(
-    state => selectSyncMeta(state).pendingDeletionUid !== null,
-  );
+  const isDeletionPending = useAppSelector(selectIsDeletionPending);
   if (lastError === null || (!isEnabled && !isDeletionPending && lastError !== 'account_deleted')) {
     return null;
   }
