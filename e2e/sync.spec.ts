@@ -4,7 +4,10 @@ import { setOnline, waitForSync } from './support/sync';
 import { expect, reloadApp, test } from './support/test';
 
 async function addCutting(page: Page, parentPlant: string, hasPhoto = false): Promise<void> {
-  await page.getByRole('button', { name: /^Add (your first )?cutting$/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Add (your first )?cutting$/ })
+    .first()
+    .click();
   await page.getByRole('textbox', { name: 'Parent plant' }).fill(parentPlant);
   if (hasPhoto) {
     await page.getByRole('button', { name: 'Take photo' }).click();
@@ -29,7 +32,10 @@ function getFreeCounter(page: Page) {
 /** Returns the long edge of the largest image that has loaded. */
 function getLargestImageEdge(page: Page): Promise<number> {
   return page.evaluate(() =>
-    Math.max(0, ...[...document.images].flatMap(image => [image.naturalWidth, image.naturalHeight])),
+    Math.max(
+      0,
+      ...[...document.images].flatMap(image => [image.naturalWidth, image.naturalHeight]),
+    ),
   );
 }
 
@@ -58,7 +64,9 @@ test('acceptance check 8: a cutting, a photo and an event saved offline reach th
   await expect(getCard(secondPage, 'Pothos')).toContainText('Root nubs');
   await getCard(secondPage, 'Pothos').click();
   await expect(secondPage.getByRole('button', { name: /^First roots, / })).toBeVisible();
-  await expect.poll(() => getLargestImageEdge(secondPage), { timeout: 45_000 }).toBeGreaterThan(1000);
+  await expect
+    .poll(() => getLargestImageEdge(secondPage), { timeout: 45_000 })
+    .toBeGreaterThan(1000);
 });
 
 test('acceptance check 10: a purchase lifts the limit on both devices, and Restore returns it after a reinstall', async ({
