@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { CuttingAggregate } from '../../src/domain/aggregate';
 import { selectVisibleAggregates } from '../../src/store/library/librarySelectors';
-import { pressButton } from './detailScreen';
+import { pressButton } from './interactions';
 import type { TestApp } from './launchApp';
 import { renderApp } from './renderApp';
 

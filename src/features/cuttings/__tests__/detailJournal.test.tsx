@@ -1,13 +1,9 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { addCutting, getAggregate, getReminder } from '../../../../dev/testing/cuttings';
-import {
-  openDetail,
-  pickValue,
-  pressButton,
-  pressRadio,
-} from '../../../../dev/testing/detailScreen';
+import { openDetail } from '../../../../dev/testing/detailScreen';
 import { addNoteEvents } from '../../../../dev/testing/events';
+import { pickValue, pressButton, pressRadio } from '../../../../dev/testing/interactions';
 import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { getHistory } from '../../../domain/events';
 import { updatePreferences } from '../../../store/documents/documentThunks';

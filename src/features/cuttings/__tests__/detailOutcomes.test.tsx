@@ -1,13 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { addCutting, addCuttings, getAggregate } from '../../../../dev/testing/cuttings';
-import {
-  chooseMenuAction,
-  openDetail,
-  pickValue,
-  pressButton,
-  pressRadio,
-} from '../../../../dev/testing/detailScreen';
+import { chooseMenuAction, openDetail } from '../../../../dev/testing/detailScreen';
+import { pickValue, pressButton, pressRadio } from '../../../../dev/testing/interactions';
 import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { archiveCutting, deleteCutting } from '../../../store/library/cuttingThunks';
 import { selectAggregate, selectArchivedAggregates } from '../../../store/library/librarySelectors';

@@ -1,12 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { addCutting, getAggregate } from '../../../../dev/testing/cuttings';
-import {
-  chooseMenuAction,
-  openDetail,
-  pressButton,
-  pressRadio,
-} from '../../../../dev/testing/detailScreen';
+import { chooseMenuAction, openDetail } from '../../../../dev/testing/detailScreen';
 import { fillField, getAggregates, saveForm } from '../../../../dev/testing/formScreen';
+import { pressButton, pressRadio } from '../../../../dev/testing/interactions';
 import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { isLive } from '../../../domain/records';
 import { deleteCutting, editCutting } from '../../../store/library/cuttingThunks';

@@ -1,12 +1,12 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { addCutting, addCuttings } from '../../../../dev/testing/cuttings';
-import { pickValue, pressButton, pressRadio } from '../../../../dev/testing/detailScreen';
 import {
   fillField,
   getAggregates,
   openNewCuttingForm,
   saveForm,
 } from '../../../../dev/testing/formScreen';
+import { pickValue, pressButton, pressRadio } from '../../../../dev/testing/interactions';
 import { launchApp, relaunchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { selectDraft } from '../../../store/documents/draftThunks';

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { createDemoLibrary } from '../../../../dev/sampleData/createDemoLibrary';
 import { addCutting, addCuttings, getAggregate, unlockApp } from '../../../../dev/testing/cuttings';
-import { pressButton } from '../../../../dev/testing/detailScreen';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { launchApp, relaunchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { noticeDismissed } from '../../../store/feedback/feedbackSlice';

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { addCutting } from '../../../../dev/testing/cuttings';
-import { openDetail, pressButton } from '../../../../dev/testing/detailScreen';
+import { openDetail } from '../../../../dev/testing/detailScreen';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import {

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
 import { addCutting, addCuttings, unlockApp } from '../../../../dev/testing/cuttings';
-import { pressButton } from '../../../../dev/testing/detailScreen';
+import { pressButton } from '../../../../dev/testing/interactions';
 import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { renderApp } from '../../../../dev/testing/renderApp';
 

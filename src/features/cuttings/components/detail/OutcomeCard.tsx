@@ -9,9 +9,9 @@ import { useFormatters } from '../../../../shared/format/useFormatters';
 import { spacing } from '../../../../shared/theme/tokens';
 import { AppText } from '../../../../shared/ui/AppText';
 import { Card } from '../../../../shared/ui/Card';
+import { FormSheet } from '../../../../shared/ui/FormSheet';
 import { IconBadge } from '../../../../shared/ui/IconBadge';
 import { IconButton } from '../../../../shared/ui/IconButton';
-import { FormSheet } from './FormSheet';
 import { OUTCOME_APPEARANCES } from '../../../archive/outcomeAppearance';
 import { OutcomeForm } from './OutcomeForm';
 

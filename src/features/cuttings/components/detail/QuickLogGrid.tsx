@@ -8,11 +8,11 @@ import { useLayout } from '../../../../shared/hooks/useLayout';
 import { createStyles } from '../../../../shared/theme/createStyles';
 import { AppPressable } from '../../../../shared/ui/AppPressable';
 import { AppText } from '../../../../shared/ui/AppText';
+import { FormSheet } from '../../../../shared/ui/FormSheet';
 import { Icon } from '../../../../shared/ui/Icon';
 import { useAppDispatch } from '../../../../store/hooks';
 import { usePottingFlow } from '../../hooks/usePottingFlow';
 import { quickLogEvent } from './detailThunks';
-import { FormSheet } from './FormSheet';
 import { NoteForm } from './NoteForm';
 import { PottingSheets } from './PottingSheets';
 

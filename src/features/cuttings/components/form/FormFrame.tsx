@@ -3,7 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CuttingFormResult } from '../../../../domain/cuttingForm';
 import { Button } from '../../../../shared/ui/Button';
-import { ConfirmSheet } from '../../../../shared/ui/ConfirmSheet';
+import { DiscardSheet } from '../../../../shared/ui/DiscardSheet';
 import { Header } from '../../../../shared/ui/Header';
 import { Screen } from '../../../../shared/ui/Screen';
 import type { CuttingForm } from '../../hooks/useCuttingForm';
@@ -67,15 +67,11 @@ export function FormFrame({
       }
     >
       {children}
-      <ConfirmSheet
-        isDanger
+      <DiscardSheet
         isOpen={leaveConfirmation.isConfirmationOpen}
-        title={t(`discard.${mode}Title`)}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
-        onConfirm={leaveConfirmation.confirmLeave}
-        onClose={leaveConfirmation.cancelLeave}
+        title={mode === 'new' ? t('discardNewTitle') : undefined}
+        onDiscard={leaveConfirmation.confirmLeave}
+        onKeepEditing={leaveConfirmation.cancelLeave}
       />
     </Screen>
   );

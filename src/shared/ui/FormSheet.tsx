@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '../../../../shared/ui/ConfirmSheet';
-import { Sheet } from '../../../../shared/ui/Sheet';
+import { DiscardSheet } from './DiscardSheet';
+import { Sheet } from './Sheet';
 
 interface FormSheetProps {
   title: string;
@@ -12,7 +11,6 @@ interface FormSheetProps {
 
 /** A sheet that is open while mounted, and asks before it discards a changed form. */
 export function FormSheet({ title, onClose, children }: FormSheetProps) {
-  const { t } = useTranslation('cuttingDetail');
   const [isDirty, setIsDirty] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -26,15 +24,10 @@ export function FormSheet({ title, onClose, children }: FormSheetProps) {
       >
         {children(setIsDirty)}
       </Sheet>
-      <ConfirmSheet
+      <DiscardSheet
         isOpen={isConfirming}
-        isDanger
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
-        onConfirm={onClose}
-        onClose={() => setIsConfirming(false)}
+        onDiscard={onClose}
+        onKeepEditing={() => setIsConfirming(false)}
       />
     </>
   );
