@@ -1,4 +1,5 @@
 import type { TimelineEntry } from '../../../domain/photoTimeline';
+import { useLayout } from '../../../shared/hooks/useLayout';
 import { AppText, type AppTextProps } from '../../../shared/ui/AppText';
 import { usePhotoCaption } from '../hooks/usePhotoCaption';
 
@@ -7,8 +8,13 @@ export const CAPTION_MAX_FONT_SCALE = 1.5;
 
 export function PhotoCaption({ entry, ...textProps }: { entry: TimelineEntry } & AppTextProps) {
   const caption = usePhotoCaption(entry);
+  const { isNarrow, isLargeText } = useLayout();
   return (
-    <AppText variant="bodyStrong" maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE} {...textProps}>
+    <AppText
+      variant={isNarrow || isLargeText ? 'label' : 'bodyStrong'}
+      maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE}
+      {...textProps}
+    >
       {caption}
     </AppText>
   );

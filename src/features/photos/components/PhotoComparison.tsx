@@ -15,6 +15,9 @@ import { PhotoLabel } from './PhotoLabel';
 import type { PhotoSeriesProps } from './PhotoSeriesScreen';
 import { ThumbnailStrip } from './ThumbnailStrip';
 
+/** Keeps "Before · Day 12" on one line of half the screen. */
+const TITLE_MAX_FONT_SCALE = 1.15;
+
 type Side = 'before' | 'after';
 
 interface SideTabProps {
@@ -43,7 +46,7 @@ function SideTab({ side, entry, activeSide, onSelect }: SideTabProps) {
       <AppText
         variant="bodyStrong"
         color={isActive ? 'primary' : 'text'}
-        maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
       >
         {title}
       </AppText>

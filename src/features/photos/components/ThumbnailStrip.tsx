@@ -91,6 +91,7 @@ export function ThumbnailStrip({ entries, selectedIndex, onSelectIndex }: Thumbn
       })}
       windowSize={5}
       showsHorizontalScrollIndicator={false}
+      onLayout={revealSelection}
       onContentSizeChange={revealSelection}
       contentContainerStyle={styles.content}
       style={styles.list}

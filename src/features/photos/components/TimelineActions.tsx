@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useLayout } from '../../../shared/hooks/useLayout';
 import { createStyles } from '../../../shared/theme/createStyles';
 import { timingConfig } from '../../../shared/theme/timingConfig';
-import { sizes, spacing } from '../../../shared/theme/tokens';
+import { sizes, spacing, typography } from '../../../shared/theme/tokens';
 import { Button } from '../../../shared/ui/Button';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { useAppSelector } from '../../../store/hooks';
@@ -20,7 +20,8 @@ interface TimelineActionsProps {
 function SnackbarSpacer() {
   const { fontScale } = useLayout();
   const isSnackbarShown = useAppSelector(state => state.feedback.notice?.tone === 'info');
-  const height = isSnackbarShown ? sizes.button * Math.max(fontScale, 1) + spacing.md : 0;
+  const snackbarHeight = sizes.button + typography.body.lineHeight * Math.max(fontScale - 1, 0);
+  const height = isSnackbarShown ? snackbarHeight + spacing.md : 0;
   const style = useAnimatedStyle(() => ({ height: withTiming(height, timingConfig) }));
   return <Animated.View style={style} />;
 }
