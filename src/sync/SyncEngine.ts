@@ -8,7 +8,7 @@ import type { AppDispatch, RootState } from '../store/types';
 import { Cancellation } from './Cancellation';
 import { getRetryDelay } from './retryDelay';
 import { runSync } from './runSync';
-import { SyncError } from './SyncError';
+import { isConnectionError, SyncError } from './SyncError';
 import { getMeta, writeMeta, type SyncRun } from './SyncRun';
 
 /** The other errors end when the user or the platform acts, which restarts the engine. */
@@ -18,17 +18,12 @@ const RETRIED_ERROR_CODES: readonly SyncErrorCode[] = [
   'storage_failed',
 ];
 
-/** These describe a connection attempt, so they are void once sync is off with nothing to delete. */
-const CONNECTION_ERROR_CODES: readonly (SyncErrorCode | null)[] = [
-  'offline',
-  'server_unreachable',
-  'identity_unavailable',
-];
-
 /** Keeps at most one run alive, reports its failure, and retries with backoff. */
 export class SyncEngine {
   private cancellation = new Cancellation();
+  /** Failures since the last completed transfer, whose time is `lastSyncAtFailure`. */
   private failureCount = 0;
+  private lastSyncAtFailure: number | null = null;
 
   constructor(
     private readonly dispatch: AppDispatch,
@@ -62,12 +57,14 @@ export class SyncEngine {
     if (run.cancellation.isCancelled) {
       return;
     }
-    if (this.getState().syncStatus.phase === 'idle') {
+    const { lastError, lastSyncAt } = getMeta(run);
+    if (lastSyncAt !== this.lastSyncAtFailure) {
+      this.lastSyncAtFailure = lastSyncAt;
       this.failureCount = 0;
     }
     // A new run closes the connection, and a restart cancels its write and its timer.
     const nextRun = this.replaceRun({});
-    if (code !== null || CONNECTION_ERROR_CODES.includes(getMeta(run).lastError)) {
+    if (code !== null || isConnectionError(lastError)) {
       await this.storeError(nextRun, code);
     }
     if (nextRun.cancellation.isCancelled) {

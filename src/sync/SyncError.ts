@@ -13,3 +13,16 @@ export function rethrowAs(code: SyncErrorCode): () => never {
     throw new SyncError(code);
   };
 }
+
+const CONNECTION_ERROR_CODES: readonly (SyncErrorCode | null)[] = [
+  'offline',
+  'server_unreachable',
+  'identity_unavailable',
+  'sign_in_required',
+  'account_changed',
+];
+
+/** Such an error is void once a run has connected, or has found that it need not. */
+export function isConnectionError(code: SyncErrorCode | null): boolean {
+  return CONNECTION_ERROR_CODES.includes(code);
+}

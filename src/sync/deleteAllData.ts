@@ -19,7 +19,10 @@ export function deleteAllData(): AppThunk<Promise<boolean>> {
     // Someone signed in with another platform account must not delete the owner's synced copy.
     const canDeleteAccount = uid !== null && (accountId === null || accountId === ownerAccountId);
     const pendingDeletions = canDeleteAccount
-      ? { pendingDeletionUid: uid, pendingMirrorAccountId: ownerAccountId }
+      ? {
+          pendingDeletionUid: uid,
+          pendingMirrorAccountId: services.mediaStore.mirror && ownerAccountId,
+        }
       : {};
     await dispatch(
       updateDocument('syncMeta', {

@@ -7,7 +7,7 @@ import { resetOutdatedCursors } from './cursors';
 import { finishAccountDeletion, finishMirrorDeletion } from './pendingDeletions';
 import { findUploadableRecords } from './pendingRecords';
 import { reportPurchases } from './reportPurchases';
-import { SyncError } from './SyncError';
+import { isConnectionError, SyncError } from './SyncError';
 import { MAX_LIVE_RECORD_COUNT, syncLiveChanges } from './syncLiveChanges';
 import { getMeta, setStatus, writeMeta, type SyncRun, type SyncSession } from './SyncRun';
 import { uploadAllRecords } from './uploadRecords';
@@ -68,6 +68,9 @@ export async function runSync(run: SyncRun, backend: SyncBackend): Promise<void>
     throw new SyncError('account_deleted');
   }
   await resetOutdatedCursors(run);
-  setStatus(run, { isActive: true });
+  if (isConnectionError(getMeta(run).lastError)) {
+    await writeMeta(run, { lastError: null });
+  }
+  setStatus(run, { isActive: true, decision: null });
   await Promise.all([syncRecords(session), watchAccount(session), reportPurchases(session)]);
 }

@@ -64,6 +64,19 @@ describe('identity', () => {
     await first.waitForError('account_changed');
   });
 
+  it('withdraws the question when the owner signs in again', async () => {
+    const { first } = await launchPair(environment);
+    const { identity } = first.services;
+    const ownerLoginName = identity.loginName;
+    identity.switchAccount('someone else');
+    await first.waitUntil(state => state.syncStatus.decision);
+
+    identity.switchAccount(ownerLoginName);
+    await first.waitForSync();
+
+    expect(first.store.getState().syncStatus.decision).toBeNull();
+  });
+
   it('asks before uploading synced records whose owner is no longer stored', async () => {
     const { first } = await launchPair(environment);
     first.stop();
@@ -92,9 +105,9 @@ describe('identity', () => {
     await device.launch();
     await device.store.dispatch(setSyncEnabled(true));
     await device.waitForError('sign_in_required');
+    await device.store.dispatch(updateDocument('syncMeta', { lastError: null }));
 
-    await device.launch();
-    await device.waitUntil(state => state.syncStatus.phase === 'stopped');
+    await (await device.launch()).waitForError('sign_in_required');
 
     expect(device.services.identity.tokenRequestCount).toBe(1);
   });
@@ -128,6 +141,23 @@ describe('retries', () => {
     await device.waitForSync();
 
     expect(await environment.listRecordIds(device.uid, 'cuttings')).toEqual([cuttingId]);
+  });
+
+  it('returns to the shortest delay after a completed transfer', async () => {
+    const { backend, device } = createDevice();
+    await (await device.launch()).waitForSync();
+    jest.useFakeTimers();
+
+    for (const expectedCount of [1, 2]) {
+      backend.faults.error = new Error('Unreachable');
+      device.advanceClock(1);
+      await addCutting(device);
+      await device.waitForError('server_unreachable');
+      backend.faults.error = null;
+      await jest.advanceTimersByTimeAsync(getRetryDelay(0));
+
+      expect(await environment.listRecordIds(device.uid, 'cuttings')).toHaveLength(expectedCount);
+    }
   });
 
   it('reports a full disk, and downloads the record once there is space', async () => {
