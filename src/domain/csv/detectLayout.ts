@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { EVENT_COLUMN_NAMES, type ColumnMapping } from './fields';
 import { ImportError } from './importError';
 import { isDate } from './parseDate';
-import { toTermKey, type Vocabulary } from './vocabulary';
+import { SPREADSHEET_FALSE_VALUES, toTermKey, type Vocabulary } from './vocabulary';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 16 * 1024;
@@ -27,16 +27,19 @@ export interface SheetLayout {
 
 /** Spreadsheets save an unticked checkbox as FALSE, even in rows that are otherwise empty. */
 export function isEmptyRow(cells: readonly string[]): boolean {
-  return cells.every(cell => cell === 'FALSE' || cell.trim() === '');
+  return cells.every(cell => cell.trim() === '' || SPREADSHEET_FALSE_VALUES.includes(cell));
 }
 
 function countFilledCells(cells: readonly string[]): number {
   return cells.filter(cell => cell.trim() !== '').length;
 }
 
-/** Ignores a remark in brackets, as in "Started (dd/mm/yyyy)". */
-function toHeaderKey(cell: string): string {
-  return toTermKey(cell.replace(/[([].*/s, ''));
+/** Keeps bracketed text that names a field, as in "Date (rooted)", and drops any other. */
+function toHeaderKey(cell: string, { fields }: Vocabulary): string {
+  // "Plant #" holds a number, not the plant's name.
+  const heading = cell.replace('#', 'number');
+  const fullKey = toTermKey(heading);
+  return fields.has(fullKey) ? fullKey : toTermKey(heading.replace(/[([（].*/s, ''));
 }
 
 function findBest<Item>(items: readonly Item[], getScore: (item: Item) => number) {
@@ -45,10 +48,10 @@ function findBest<Item>(items: readonly Item[], getScore: (item: Item) => number
 }
 
 /** Of two columns for one field, the one with the more specific name wins. */
-export function matchColumns(headerCells: readonly string[], { fields }: Vocabulary) {
-  const keys = headerCells.map(toHeaderKey);
+export function matchColumns(headerCells: readonly string[], vocabulary: Vocabulary) {
+  const keys = headerCells.map(cell => toHeaderKey(cell, vocabulary));
   const mapping: ColumnMapping = {};
-  for (const [key, field] of fields) {
+  for (const [key, field] of vocabulary.fields) {
     if (keys.includes(key)) {
       mapping[field] ??= keys.indexOf(key);
     }
@@ -72,13 +75,15 @@ function sampleLayout(sample: string, delimiter: string, vocabulary: Vocabulary)
   const datedRows = rows.filter(row => row.cells.some(cell => isDate(cell, vocabulary)));
 
   const countMatches = (row: SheetRow) => Object.keys(matchColumns(row.cells, vocabulary)).length;
-  const bestRow = findBest(rows, countMatches);
+  // The header of a second table must not win, or the rows above it would be skipped as a title.
+  const firstHeadingRow = rows.find(row => countMatches(row) >= MIN_HEADER_MATCH_COUNT);
+  const firstDataRow = datedRows.find(row => row.rowNumber > (firstHeadingRow?.rowNumber ?? 0));
+  const leadingRows = firstDataRow ? rows.slice(0, rows.indexOf(firstDataRow)) : rows;
+  const bestRow = findBest(leadingRows, countMatches);
   const matchCount = bestRow ? countMatches(bestRow) : 0;
-  const leadingRows = datedRows[0] ? rows.slice(0, rows.indexOf(datedRows[0])) : rows;
-  const header =
-    matchCount >= MIN_HEADER_MATCH_COUNT
-      ? bestRow
-      : findBest(leadingRows, row => countFilledCells(row.cells));
+  const header = firstHeadingRow
+    ? bestRow
+    : findBest(leadingRows, row => countFilledCells(row.cells));
   return {
     delimiter,
     header: header ?? null,
@@ -96,7 +101,7 @@ export function detectLayout(text: string, vocabulary: Vocabulary): SheetLayout 
     sampleLayout(sample, delimiter, vocabulary),
   );
   const layout = findBest(candidates, ({ score }) => score) ?? { delimiter: ',', header: null };
-  const headerKeys = layout.header?.cells.map(toHeaderKey) ?? [];
+  const headerKeys = layout.header?.cells.map(toTermKey) ?? [];
   if (EVENT_COLUMN_NAMES.every(name => headerKeys.includes(toTermKey(name)))) {
     throw new ImportError('event_export', 'The file has one row per event, not per cutting');
   }

@@ -3,7 +3,7 @@ import { toInstant, type TimeOfDay } from '../calendar';
 import { createCutting } from '../cuttingActions';
 import { createEvent, type EventFields } from '../events';
 import type { CuttingEvent, Method, RecordSet } from '../records';
-import { getStageAt, POTTED_STAGE } from '../stages';
+import { getStageAt, POTTED_STAGE, ROOT_NUBS_STAGE } from '../stages';
 import type { ActionContext } from '../versioning';
 import { deriveRecordId, type ImportedCutting, type ParsedRow } from './parseRow';
 
@@ -52,10 +52,10 @@ export function planImport(
   return plan;
 }
 
-/** Returns the events whose replay gives the row's stage, reached at `stageAt`. */
+/** Returns the events whose replay gives the row's stage, reached by `latestAt`. */
 function createStageEvents(
-  { id: cuttingId, firstRootsDate, stage }: ImportedCutting,
-  stageAt: number,
+  { id: cuttingId, details, firstRootsDate, stage }: ImportedCutting,
+  latestAt: number,
   context: ActionContext,
 ): CuttingEvent[] {
   const events: CuttingEvent[] = [];
@@ -72,6 +72,11 @@ function createStageEvents(
     });
   }
   if (getStageAt(events, Infinity) !== stage) {
+    // Insights leaves a stage move on day 1 out of the days to roots, which this row does not give.
+    const hasUndatedRoots = !firstRootsDate && stage >= ROOT_NUBS_STAGE && stage < POTTED_STAGE;
+    const stageAt = hasUndatedRoots
+      ? Math.min(toInstant(details.startDate, '12:00'), latestAt)
+      : latestAt;
     // Distinct instants keep the order on a device that receives the events in another order.
     const at = Math.max(stageAt, ...events.map(event => event.at + 1));
     addEvent(

@@ -3,29 +3,34 @@ import { addCalendarDays, type CalendarDate } from '../calendar';
 import { normalizeText } from '../text';
 import type { Vocabulary } from './vocabulary';
 
-export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-/** The date that a text means in each order: null where it is not a valid date in that order. */
-export type DateReadings = Record<DateOrder, CalendarDate | null>;
+/** The date that a text means in each order in which it is valid. */
+export type DateReadings = Partial<Record<DateOrder, CalendarDate>>;
 
-const NO_DATE: DateReadings = { dayFirst: null, monthFirst: null };
 const MAX_TEXT_LENGTH = 60;
 /** Records store instants from 1970 on. */
 const MIN_YEAR = 1971;
 /** A spreadsheet's serial number counts days from this date. */
 const SERIAL_EPOCH = '1899-12-30';
 
-/** As in the Japanese 2026年1月5日(月). */
-const BRACKETED_WEEKDAY_PATTERN = /\(.\)/;
-const TIME_PATTERN = /(?:t|\s)\d{1,2}:\d{2}.*$/;
+/** Year 1 of the Japanese Reiwa era is 2019. */
+const REIWA_EPOCH_YEAR = 2018;
+
+/** As in 2026年1月5日(月) and 2026年1月5日 月曜日. */
+const JAPANESE_WEEKDAY_PATTERN = /\(.\)|.曜日/;
+const REIWA_YEAR_PATTERN = /^(?:r|令和) ?(\d{1,2})/;
+/** Matches from the hour of 13:05, 13h05, 13時5分 or 午後1:05 on. */
+const TIME_PATTERN = /(?:t|\s|午[前後])\d{1,2}[:h時]\d.*$/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 const SERIAL_PATTERN = /^([3-6]\d{4})(?:[.,]\d+)?$/;
 const TOKEN_PATTERN = /\d+|[^\d\s.,/'’\-‐–年月日]+/g;
-const FILLER_WORDS = ['st', 'nd', 'rd', 'th', 'of', 'at', 'de', 'er', 'r'];
+/** Ordinal suffixes and prepositions, as in "1st of May 2026 at" and "1 maja 2026 r. o". */
+const FILLER_WORDS = ['st', 'nd', 'rd', 'th', 'of', 'at', 'um', 'de', 'del', 'er', 'a', 'o', 'r'];
 
 /** A two-digit year is in this century. */
-function createDate(yearText = '', monthText = '', dayText = ''): CalendarDate | null {
+function createDate(yearText = '', monthText = '', dayText = ''): CalendarDate | undefined {
   const fullYearText = yearText.length === 2 ? `20${yearText}` : yearText;
   const year = Number(fullYearText);
   const isValid =
@@ -34,11 +39,11 @@ function createDate(yearText = '', monthText = '', dayText = ''): CalendarDate |
     dayText.length <= 2 &&
     year >= MIN_YEAR &&
     isExists(year, Number(monthText) - 1, Number(dayText));
-  return isValid ? `${year}-${monthText.padStart(2, '0')}-${dayText.padStart(2, '0')}` : null;
+  return isValid ? `${year}-${monthText.padStart(2, '0')}-${dayText.padStart(2, '0')}` : undefined;
 }
 
-function toOnlyReading(date: CalendarDate | null): DateReadings {
-  return { dayFirst: date, monthFirst: date };
+function toOnlyReading(date: CalendarDate | undefined): DateReadings {
+  return { dayFirst: date, monthFirst: date, yearFirst: date };
 }
 
 function isNumber(token: string): boolean {
@@ -51,10 +56,11 @@ function isNumber(token: string): boolean {
  */
 export function getDateReadings(text: string, { months, weekdays }: Vocabulary): DateReadings {
   if (text.length > MAX_TEXT_LENGTH) {
-    return NO_DATE;
+    return {};
   }
   const dateText = normalizeText(text)
-    .replace(BRACKETED_WEEKDAY_PATTERN, '')
+    .replace(JAPANESE_WEEKDAY_PATTERN, '')
+    .replace(REIWA_YEAR_PATTERN, (_match, eraYear) => `${REIWA_EPOCH_YEAR + Number(eraYear)}`)
     .replace(TIME_PATTERN, '')
     .replace(COMPACT_DATE_PATTERN, '$1-$2-$3');
   const serial = SERIAL_PATTERN.exec(dateText)?.[1];
@@ -66,11 +72,11 @@ export function getDateReadings(text: string, { months, weekdays }: Vocabulary):
   const hasWeekday = tokens.length === 4 && weekdays.has(tokens[0] ?? '');
   const parts = hasWeekday ? tokens.slice(1) : tokens;
   if (parts.length !== 3) {
-    return NO_DATE;
+    return {};
   }
 
   const [first = '', second, third] = parts.filter(isNumber);
-  const isYearFirst = first.length === 4;
+  const isYearFirst = first.length === 4 || dateText.includes('年');
   const monthName = parts.find(part => !isNumber(part));
   if (monthName !== undefined) {
     const month = months.get(monthName)?.toString();
@@ -80,14 +86,19 @@ export function getDateReadings(text: string, { months, weekdays }: Vocabulary):
   }
   return isYearFirst
     ? toOnlyReading(createDate(first, second, third))
-    : { dayFirst: createDate(third, second, first), monthFirst: createDate(third, first, second) };
+    : {
+        dayFirst: createDate(third, second, first),
+        monthFirst: createDate(third, first, second),
+        yearFirst: createDate(first, second, third),
+      };
 }
 
-/** `order` decides only where both readings are valid. */
+/** Returns the reading in `order`, or else the text's only reading. */
 export function resolveDate(readings: DateReadings, order: DateOrder): CalendarDate | null {
-  return readings[order] ?? readings.dayFirst ?? readings.monthFirst;
+  const [firstDate = null, ...otherDates] = Object.values(readings).filter(Boolean);
+  return readings[order] ?? (otherDates.every(date => date === firstDate) ? firstDate : null);
 }
 
 export function isDate(text: string, vocabulary: Vocabulary): boolean {
-  return resolveDate(getDateReadings(text, vocabulary), 'dayFirst') !== null;
+  return Object.values(getDateReadings(text, vocabulary)).some(Boolean);
 }

@@ -42,17 +42,24 @@ function readProgress(
   startDate: CalendarDate | null,
   { booleans, failureReasons, outcomes, stages }: Vocabulary,
 ): Progress {
-  const status = { ...reader.readTerm('outcome', outcomes), ...reader.readTerm('stage', stages) };
+  const outcomeStatus = reader.readTerm('outcome', outcomes);
+  const status = { ...outcomeStatus, ...reader.readTerm('stage', stages) };
   const firstRootsDate = reader.readDate('firstRootsDate', startDate);
   const endDate = reader.readDate('endDate', startDate);
   const isArchived = reader.readTerm('archived', booleans);
-  const failureReason = reader.isBlank('failureReason')
-    ? null
-    : (reader.findTerm('failureReason', failureReasons) ?? 'other');
+  const hasFailureReason =
+    !reader.isBlank('failureReason') && reader.findTerm('failureReason', booleans) !== false;
+  const failureReason = hasFailureReason
+    ? (reader.findTerm('failureReason', failureReasons) ?? 'other')
+    : null;
 
   const statedStage = status.stage ?? (firstRootsDate ? ROOT_NUBS_STAGE : INITIAL_STAGE);
-  const hasEnded = Boolean(isArchived || endDate);
-  const outcome = status.outcome ?? (failureReason ? 'failed' : hasEnded ? 'none' : null);
+  const endOutcome = statedStage === POTTED_STAGE && !outcomeStatus ? 'potted' : 'none';
+  const impliedOutcome = isArchived || endDate ? endOutcome : null;
+  const outcome = status.outcome ?? (failureReason ? 'failed' : impliedOutcome);
+  if (outcomeStatus?.isActive && outcome !== null) {
+    reader.reportProblem('contradiction', 'outcome');
+  }
   if (isArchived === false && outcome !== null) {
     reader.reportProblem('contradiction', 'archived');
   }

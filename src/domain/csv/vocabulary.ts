@@ -6,6 +6,7 @@ import type { Field } from './fields';
 export interface Status {
   stage?: Stage;
   outcome?: Outcome;
+  isActive?: true;
 }
 
 /** Values by `toTermKey` of each word that means them, in order of preference. */
@@ -26,7 +27,11 @@ export interface Vocabulary {
   weekdays: TermMap<true>;
 }
 
-const SEPARATOR_PATTERN = /[\s_\-–—.,:?*#/'’\u200b-\u200f\u2060\ufeff]/g;
+/** How spreadsheets in the app's languages save a checkbox or a Boolean cell. */
+export const SPREADSHEET_TRUE_VALUES = ['TRUE', 'WAHR', 'VERDADERO', 'VRAI', 'PRAWDA'];
+export const SPREADSHEET_FALSE_VALUES = ['FALSE', 'FALSCH', 'FALSO', 'FAUX', 'FAŁSZ'];
+
+const SEPARATOR_PATTERN = /[\s_\-–—.,:?*#/()[\]'’\u200b-\u200f\u2060\ufeff]/g;
 
 /** Returns the form of `text` in which case, accents, spacing and punctuation do not differ. */
 export function toTermKey(text: string): string {

@@ -1,11 +1,33 @@
 import { FIELD_COLUMN_NAMES, FIELDS, MATCHABLE_FIELDS } from '../../domain/csv/fields';
-import { createTermMap, type Status, type Vocabulary } from '../../domain/csv/vocabulary';
+import {
+  createTermMap,
+  SPREADSHEET_FALSE_VALUES,
+  SPREADSHEET_TRUE_VALUES,
+  type Status,
+  type Vocabulary,
+} from '../../domain/csv/vocabulary';
 import { FAILURE_REASONS, METHODS, OUTCOMES, STAGES } from '../../domain/records';
 import { ROOT_NUBS_STAGE } from '../../domain/stages';
 import { i18n } from '../../i18n/i18n';
 import { LANGUAGES } from '../../i18n/languages';
 
 type Entry<Value> = [value: Value, terms: string[]];
+
+/** Month names that spreadsheets use and `Intl` lacks: Polish Roman numerals and German "Mrz". */
+const EXTRA_MONTH_NAMES = [
+  ['I'],
+  ['II'],
+  ['III', 'Mrz'],
+  ['IV'],
+  ['V'],
+  ['VI'],
+  ['VII'],
+  ['VIII'],
+  ['IX'],
+  ['X'],
+  ['XI'],
+  ['XII'],
+];
 
 /** Returns the comma-separated terms of each resource, in every language. */
 function getTerms(namespace: 'common' | 'csv', ...keys: string[]): string[] {
@@ -52,9 +74,9 @@ function getCalendarNames(unit: 'month' | 'weekday', dates: readonly number[]): 
 
 function createVocabulary(): Vocabulary {
   // "None" means no outcome, whereas the label of the stored outcome `none` is "Archived".
-  const activeEntry: Entry<Status> = [
-    {},
-    ['none', ...getTerms('csv', 'active', 'synonyms.active')],
+  const noOutcomeEntries: Entry<Status>[] = [
+    [{}, ['none']],
+    [{ isActive: true }, getTerms('csv', 'active', 'synonyms.active')],
   ];
   const outcomeEntries = getValueEntries('outcome', OUTCOMES).map<Entry<Status>>(
     ([outcome, terms]) => [{ outcome }, terms],
@@ -83,21 +105,23 @@ function createVocabulary(): Vocabulary {
     ]),
     methods: createTermMap(getValueEntries('method', METHODS)),
     stages: createTermMap([
-      activeEntry,
+      ...noOutcomeEntries,
       ...stageNumberEntries,
       ...stageEntries,
       rootedEntry,
       ...outcomeEntries,
     ]),
-    outcomes: createTermMap([activeEntry, ...outcomeEntries, ...stageEntries, rootedEntry]),
+    outcomes: createTermMap([...noOutcomeEntries, ...outcomeEntries, ...stageEntries, rootedEntry]),
     failureReasons: createTermMap(getValueEntries('failureReason', FAILURE_REASONS)),
     booleans: createTermMap([
-      [true, ['true', '1', ...getTerms('csv', 'yes', 'synonyms.yes')]],
-      [false, ['false', '0', 'none', ...getTerms('csv', 'no', 'synonyms.no')]],
+      [true, [...SPREADSHEET_TRUE_VALUES, '1', ...getTerms('csv', 'yes', 'synonyms.yes')]],
+      [false, [...SPREADSHEET_FALSE_VALUES, '0', 'none', ...getTerms('csv', 'no', 'synonyms.no')]],
     ]),
     blanks: createTermMap([[true, ['', 'null', ...getTerms('csv', 'synonyms.blank')]]]),
     months: createTermMap(
-      getCalendarNames('month', monthDates).map((names, index) => [index + 1, names]),
+      [getCalendarNames('month', monthDates), EXTRA_MONTH_NAMES].flatMap(namesByMonth =>
+        namesByMonth.map((names, index) => [index + 1, names] as const),
+      ),
     ),
     weekdays: createTermMap([[true, getCalendarNames('weekday', weekDates).flat()]]),
   };

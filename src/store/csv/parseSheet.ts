@@ -14,7 +14,7 @@ export interface ParseChoices {
 }
 
 export interface ParsedSheet {
-  /** Set when the file does not show whether the day or the month comes first. */
+  /** Set when the file does not show the order of day, month and year. */
   ambiguousDate: AmbiguousDate | null;
   /** Null until the required columns are matched and any ambiguity is answered. */
   rows: readonly ParsedRow[] | null;
@@ -30,7 +30,7 @@ export async function parseSheet(
     return { ambiguousDate: null, rows: null };
   }
   const vocabulary = getVocabulary();
-  const detector = new DateOrderDetector(vocabulary);
+  const detector = new DateOrderDetector(vocabulary, today);
   const dateIndexes = DATE_FIELDS.flatMap(field => mapping[field] ?? []);
   await forEachInSlices(
     sheet.rows,
@@ -39,7 +39,8 @@ export async function parseSheet(
   );
   const ambiguousDate = detector.getAmbiguousDate();
   const dateOrder = ambiguousDate ? chosenOrder : detector.getOrder();
-  if (!dateOrder) {
+  // An answer given for other columns may not be among this question's options.
+  if (!dateOrder || (ambiguousDate && !ambiguousDate[dateOrder])) {
     return { ambiguousDate, rows: null };
   }
 

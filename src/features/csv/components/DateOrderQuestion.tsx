@@ -17,14 +17,18 @@ export function DateOrderQuestion({ ambiguousDate, value, onChange }: DateOrderQ
   const { t } = useTranslation('csv');
   const { formatDate } = useFormatters();
   const question = t('dateOrder.question', { text: ambiguousDate.text });
+  const options = DATE_ORDERS.flatMap(order => {
+    const date = ambiguousDate[order];
+    return date ? [{ order, date }] : [];
+  });
   return (
     <View>
       <SectionHeader title={question} />
       <Card isPadded={false} role="radiogroup" aria-label={question}>
-        {DATE_ORDERS.map(order => (
+        {options.map(({ order, date }) => (
           <OptionRow
             key={order}
-            title={formatDate(ambiguousDate[order], 'dayMonthYear')}
+            title={formatDate(date, 'dayMonthYear')}
             subtitle={t(`dateOrder.${order}`)}
             isSelected={order === value}
             onPress={() => onChange(order)}

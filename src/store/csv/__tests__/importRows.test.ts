@@ -44,6 +44,18 @@ describe('records', () => {
     ]);
   });
 
+  it.each([4, 7])(
+    'dates stage %i at the start when the row has no first-roots date',
+    async stage => {
+      await importText(app, `Plant,Started,Stage\nPothos,2026-03-01,${stage}`);
+      expect(getAggregates(app)).toMatchObject([
+        {
+          events: [{ type: 'stage_change', stageTo: stage, at: toInstant('2026-03-01', '12:00') }],
+        },
+      ]);
+    },
+  );
+
   it('gives every row past events that replay to its stage in any arrival order', async () => {
     await unlockApp(app);
     const lines = STAGES.flatMap(stage =>
@@ -187,6 +199,18 @@ describe('exported files', () => {
   it('adds nothing from its own cutting export', async () => {
     await addCuttings(app, 2);
     expect((await importText(app, await exportText(app, 'cuttings'))).addedCount).toBe(0);
+  });
+
+  it('reads its cutting export the same after German Excel has saved it', async () => {
+    const id = await addCutting(app, { startDate: '2026-05-01', notes: '-2 leaves', quantity: 3 });
+    await app.store.dispatch(logEvent(id, { type: 'first_roots' }));
+    const text = await exportText(app, 'cuttings');
+    const savedText = text
+      .replace(/,(\d{4})-(\d\d)-(\d\d)(?=,)/g, ',$3.$2.$1')
+      .replaceAll(',', ';')
+      .replaceAll('"', '')
+      .replaceAll('false', 'FALSCH');
+    expect(await parseRows(savedText)).toEqual(await parseRows(text));
   });
 
   it('refuses an event export', async () => {

@@ -19,7 +19,8 @@ describe('dates', () => {
     '20260325',
     '2026-03-25T23:30:00+01:00',
     '25.03.2026',
-    '25. 3. 26',
+    '25. 3. 2026',
+    '3/25/26',
     '3/25/2026 1:05 PM',
     '25-Mar-26',
     'March 25th, 2026',
@@ -29,7 +30,20 @@ describe('dates', () => {
     'mercredi 25 mars 2026',
     '25 marca 2026 r.',
     '2026年3月25日(水)',
+    '2026年3月25日水曜日',
+    '26年3月25日',
+    '２０２６年３月２５日 午後1:05',
+    '2026/3/25 13時05分',
+    '令和8年3月25日',
+    'R8.3.25',
+    '25. Mrz 26',
+    'Mittwoch, 25. März 2026 um 13:05',
+    '25 mars 2026 à 13h05',
+    'mer. 25-mars-26',
+    '25 III 2026',
+    'środa, 25 marca 2026 13:05:00',
     '46106',
+    '46106,5451',
   ])('reads %s', async started => {
     expect((await parseRow({ started }))?.cutting?.details.startDate).toBe('2026-03-25');
   });
@@ -53,6 +67,24 @@ describe('dates', () => {
     expect(rows).toBeNull();
   });
 
+  it('asks whether a two-digit year is first or last when no date shows it', async () => {
+    expect((await parseText(createDateFile('26/03/25'))).ambiguousDate).toEqual({
+      text: '26/03/25',
+      dayFirst: '2025-03-26',
+      yearFirst: '2026-03-25',
+    });
+  });
+
+  it.each([
+    ['26/03/25', '26/04/02'],
+    ['26-03-25', '25-12-31'],
+    ['25.03.26', '02.04.26'],
+    ['25. 3. 26', '31. 12. 25'],
+  ])('takes the position of the year in %s from %s', async (date, otherDate) => {
+    const [cutting] = await parseCuttings(createDateFile(date, otherDate));
+    expect(cutting?.details.startDate).toBe('2026-03-25');
+  });
+
   it('does not ask when day and month are equal', async () => {
     expect((await parseText(createDateFile('04/04/2026'))).ambiguousDate).toBeNull();
   });
@@ -60,6 +92,10 @@ describe('dates', () => {
   it('takes the order from another date in the file', async () => {
     const [cutting] = await parseCuttings(createDateFile('03/04/2026', '03/25/2026'));
     expect(cutting?.details.startDate).toBe('2026-03-04');
+  });
+
+  it('asks again when the chosen order does not fit the dates', async () => {
+    expect((await parseText(createDateFile('03/04/2026'), 'yearFirst')).rows).toBeNull();
   });
 
   it('uses the order that the user chose', async () => {
@@ -80,6 +116,11 @@ describe('progress', () => {
     [{ ended: '2026-04-01' }, { outcome: 'none' }],
     [{ 'first roots': '2026-03-10' }, { stage: 4 }],
     [{ 'first roots': 'n/a' }, { stage: 1, firstRootsDate: null }],
+    [{ stage: 'Potted', ended: '2026-04-01' }, { outcome: 'potted' }],
+    [{ stage: '8', archived: 'true', outcome: 'none' }, { outcome: 'none' }],
+    [{ archived: 'WAHR' }, { outcome: 'none' }],
+    [{ archived: 'FAŁSZ' }, { outcome: null }],
+    [{ 'failure reason': 'None' }, { outcome: null, failureReason: null }],
     [{ 'cause of death': 'the cat' }, { outcome: 'failed', failureReason: 'other' }],
   ])('reads %j as %j', async (cells, expected) => {
     expect((await parseRow(cells))?.cutting).toMatchObject(expected);
@@ -100,6 +141,7 @@ describe('bad rows', () => {
     ['invalid_quantity', 'quantity', { quantity: '0' }],
     ['invalid_quantity', 'quantity', { quantity: '2.5' }],
     ['invalid_quantity', 'quantity', { quantity: '1.000' }],
+    ['contradiction', 'outcome', { status: 'Active', ended: '2026-04-01' }],
     ['contradiction', 'archived', { archived: 'no', outcome: 'failed' }],
   ])('reports %s in %s (case %#)', async (code, field, cells) => {
     expect(await parseRow(cells)).toMatchObject({ cutting: null, problems: [{ code, field }] });

@@ -26,6 +26,9 @@ it.each([
   ['spaces around cells', CLEAN_FILE.replaceAll(',', ' ,\u00a0')],
   ['empty rows', CLEAN_FILE.replaceAll('\n', '\n\n,,,\n')],
   ['rows of unticked checkboxes', `${CLEAN_FILE},,,FALSE\n`],
+  ['rows of unticked German checkboxes', `${CLEAN_FILE},,,FALSCH\n`],
+  ['empty trailing columns', CLEAN_FILE.replaceAll('\n', ',,,\n')],
+  ['a dated title', `Updated,2026-06-01\n${CLEAN_FILE}`],
   ['a title with commas', `Cuttings, 2026, all\n\n${CLEAN_FILE.replaceAll(',', ';')}`],
   ['a separator hint', `sep=;\n${CLEAN_FILE.replaceAll(',', ';')}`],
   ['quantities in scientific notation', CLEAN_FILE.replace(',3', ',3.00E+00')],
@@ -57,6 +60,21 @@ it('keeps multi-byte text and quoted line breaks intact across chunk boundaries'
 it('prefers the more specific of two headings for a field', async () => {
   const { mapping } = await readText('Name,Date,Plant,Start date\nA,2026-01-05,B,2026-01-06');
   expect(mapping).toEqual({ parentPlant: 2, startDate: 3 });
+});
+
+it('does not take a column of plant numbers for the plant', async () => {
+  const { mapping } = await readText('Plant #,Name,Date,# of cuttings\n1,A,2026-01-05,2');
+  expect(mapping).toEqual({ parentPlant: 1, startDate: 2, quantity: 3 });
+});
+
+it('tells headings apart by their bracketed text', async () => {
+  const { mapping } = await readText('Plant,Date (rooted),Date (started)\nA,,2026-01-05');
+  expect(mapping).toEqual({ parentPlant: 0, firstRootsDate: 1, startDate: 2 });
+});
+
+it('keeps the rows above a second table that has more headings', async () => {
+  const rows = await parseRows('Plant,Date,\nA,2026-01-05,\n\nPlant,Date,Notes\nB,2026-01-06,');
+  expect(rows.map(row => row.rowNumber)).toEqual([2, 4, 5]);
 });
 
 it('finds a header whose words are unknown', async () => {
