@@ -11,14 +11,14 @@ function downloadUrl(url: string, fileName: string): void {
 /** Downloads what the phone would hand to its share sheet. */
 export class PreviewSharer extends FakeSharer {
   /** `getFileUrl` maps a shared file's `uri` to a URL that the browser can download. */
-  constructor(private readonly getFileUrl = async (uri: string) => uri) {
+  constructor(private readonly getFileUrl: (uri: string) => string) {
     super();
   }
 
   override async shareFile(file: SharedFile) {
     const result = await super.shareFile(file);
     if (result === 'shared') {
-      downloadUrl(await this.getFileUrl(file.uri), file.fileName);
+      downloadUrl(this.getFileUrl(file.uri), file.fileName);
     }
     return result;
   }

@@ -4,11 +4,12 @@ import { canvasImageResizer } from './photos/canvasImages';
 import { PreviewMediaStore } from './photos/PreviewMediaStore';
 import { PreviewPhotoMirror } from './photos/PreviewPhotoMirror';
 import { PreviewPhotoPicker } from './photos/PreviewPhotoPicker';
+import type { PreviewFileSystem } from './PreviewFileSystem';
 import { previewConnectivity } from './sync/previewConnectivity';
 import { previewLoginName } from './sync/previewIdentity';
 
-export async function createPreviewPhotoServices() {
-  const mediaStore = new PreviewMediaStore();
+export function createPreviewPhotoServices(fileSystem: PreviewFileSystem) {
+  const mediaStore = new PreviewMediaStore(uri => fileSystem.getBrowserUrl(uri));
   if (parameters.platform === 'ios') {
     mediaStore.mirror = new PreviewPhotoMirror(mediaStore, previewLoginName, previewConnectivity);
   }

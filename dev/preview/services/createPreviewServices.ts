@@ -1,13 +1,15 @@
 import type { Services } from '../../../src/services/Services';
+import { FakeArchiver } from '../../fakes/FakeArchiver';
 import { parameters } from '../parameters';
 import { createPreviewDevice } from './createPreviewDevice';
-import { createPreviewFileServices } from './createPreviewFileServices';
 import { createPreviewNotificationServices } from './createPreviewNotificationServices';
 import { createPreviewPhotoServices } from './createPreviewPhotoServices';
 import { createPreviewSyncServices } from './createPreviewSyncServices';
 import { PreviewBilling } from './PreviewBilling';
 import { PreviewClock } from './PreviewClock';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { PreviewDocumentPicker } from './PreviewDocumentPicker';
+import { PreviewFileSystem } from './PreviewFileSystem';
 import { PreviewSharer } from './PreviewSharer';
 import { PreviewStorage } from './PreviewStorage';
 
@@ -19,16 +21,20 @@ export async function createPreviewServices() {
     clock.setNow(parameters.now.getTime());
   }
 
+  const fileSystem = new PreviewFileSystem();
+
   return {
+    archiver: new FakeArchiver(fileSystem),
     billing: new PreviewBilling(),
     clock,
     DateTimePicker: PreviewDateTimePicker,
     device: await createPreviewDevice(),
-    sharer: new PreviewSharer(),
+    documentPicker: new PreviewDocumentPicker(fileSystem),
+    fileSystem,
+    sharer: new PreviewSharer(uri => fileSystem.getBrowserUrl(uri)),
     storage: new PreviewStorage(),
-    ...(await createPreviewFileServices()),
     ...(await createPreviewNotificationServices()),
-    ...(await createPreviewPhotoServices()),
+    ...createPreviewPhotoServices(fileSystem),
     ...(await createPreviewSyncServices()),
   } satisfies Services;
 }

@@ -16,11 +16,15 @@ export class PreviewMediaStore implements MediaStore {
   private readonly database = openAppDatabase('photos');
   private readonly urlByKey = new Map<string, string>();
 
+  /** `getBrowserUrl` turns the URI of any preview file into a URL that the browser can fetch. */
+  constructor(private readonly getBrowserUrl: (uri: string) => string) {}
+
   async put(photoId: string, localUri: string) {
     await this.faults.applyFaults();
+    const url = this.getBrowserUrl(localUri);
     const blobs: PhotoBlobs = {
-      full: await (await fetch(localUri)).blob(),
-      thumbnail: (await renderJpeg(localUri, THUMBNAIL_MAX_EDGE)).blob,
+      full: await (await fetch(url)).blob(),
+      thumbnail: (await renderJpeg(url, THUMBNAIL_MAX_EDGE)).blob,
     };
     await set(photoId, blobs, this.database);
     this.forgetUrls(photoId);
