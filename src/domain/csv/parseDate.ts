@@ -23,6 +23,8 @@ const JAPANESE_WEEKDAY_PATTERN = /\(.\)|.曜日/;
 const REIWA_YEAR_PATTERN = /^(?:r|令和) ?(\d{1,2})/;
 /** Matches from the hour of 13:05, 13h05, 13時5分 or 午後1:05 on. */
 const TIME_PATTERN = /(?:t|\s|午[前後])\d{1,2}[:h時]\d.*$/;
+/** In "12-14 May" and "May 12-14", 14 is not a year. */
+const DAY_RANGE_PATTERN = /^\d+\.? ?[-–] ?\d+\D+$|^\D+ \d+ ?[-–] ?\d+$/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 const SERIAL_PATTERN = /^([3-6]\d{4})(?:[.,]\d+)?$/;
 const TOKEN_PATTERN = /\d+|[^\d\s.,/'’\-‐–年月日]+/g;
@@ -71,7 +73,7 @@ export function getDateReadings(text: string, { months, weekdays }: Vocabulary):
   const tokens = (dateText.match(TOKEN_PATTERN) ?? []).filter(word => !FILLER_WORDS.includes(word));
   const hasWeekday = tokens.length === 4 && weekdays.has(tokens[0] ?? '');
   const parts = hasWeekday ? tokens.slice(1) : tokens;
-  if (parts.length !== 3) {
+  if (parts.length !== 3 || DAY_RANGE_PATTERN.test(dateText)) {
     return {};
   }
 

@@ -48,12 +48,19 @@ describe('dates', () => {
     expect((await parseRow({ started }))?.cutting?.details.startDate).toBe('2026-03-25');
   });
 
-  it.each(['31/02/2026', 'March 25', 'March 2026', '2026', 'spring', '1926-03-25', '1 Foo 2026'])(
-    'reports %s as invalid',
-    async started => {
-      expect((await parseRow({ started }))?.problems).toMatchObject([{ code: 'invalid_date' }]);
-    },
-  );
+  it.each([
+    '31/02/2026',
+    'March 25',
+    'March 2026',
+    '2026',
+    'spring',
+    '1926-03-25',
+    '1 Foo 2026',
+    '12-14 May',
+    'May 12–14',
+  ])('reports %s as invalid', async started => {
+    expect((await parseRow({ started }))?.problems).toMatchObject([{ code: 'invalid_date' }]);
+  });
 
   it('asks for the order when no date shows it', async () => {
     expect(await parseText(createDateFile('03/04/2026'))).toEqual({
