@@ -61,9 +61,9 @@ function createGoogleIdentity(google: GoogleModule, config: IdentityConfig): Pla
 
     async requestToken() {
       const serverClientId = getRequiredSetting(config, 'googleServerClientId');
-      let response = await google.requestCredential(serverClientId, true);
+      let response = await google.requestAuthorizedAccount(serverClientId);
       if (response.outcome === 'no_credential') {
-        response = await google.requestCredential(serverClientId, false);
+        response = await google.requestAnyAccount(serverClientId);
       }
       const { idToken, accountId } = response;
       return idToken && accountId ? { provider: 'google', token: idToken, accountId } : null;

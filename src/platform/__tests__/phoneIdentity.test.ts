@@ -107,8 +107,12 @@ describe('on Android', () => {
   const expectedToken = { provider: 'google', token: 'id-token', accountId: '1234' };
 
   function setUpIdentity(responses: Response[] = [], identityConfig = config) {
-    const google = { getLastAccountId: jest.fn(), requestCredential: jest.fn() };
-    responses.forEach(response => google.requestCredential.mockResolvedValueOnce(response));
+    const [authorizedAccountResponse, anyAccountResponse] = responses;
+    const google = {
+      getLastAccountId: jest.fn(),
+      requestAuthorizedAccount: jest.fn().mockResolvedValue(authorizedAccountResponse),
+      requestAnyAccount: jest.fn().mockResolvedValue(anyAccountResponse),
+    };
     jest.replaceProperty(googleSpec, 'default', google);
     return { google, identity: createPhoneIdentity(identityConfig) };
   }
@@ -121,19 +125,19 @@ describe('on Android', () => {
     const { google, identity } = setUpIdentity();
     google.getLastAccountId.mockResolvedValue(accountId);
     await expect(identity.getAccountId()).resolves.toBe(accountId);
-    expect(google.requestCredential).not.toHaveBeenCalled();
+    expect(google.requestAuthorizedAccount).not.toHaveBeenCalled();
   });
 
   it('returns the token of an authorized account', async () => {
     const { google, identity } = setUpIdentity([granted]);
     await expect(identity.requestToken()).resolves.toEqual(expectedToken);
-    expect(google.requestCredential.mock.calls).toEqual([['client-id', true]]);
+    expect(google.requestAuthorizedAccount).toHaveBeenCalledWith('client-id');
   });
 
-  it('offers all accounts when none is authorized', async () => {
+  it('opens the account chooser when no account is authorized', async () => {
     const { google, identity } = setUpIdentity([noCredential, granted]);
     await expect(identity.requestToken()).resolves.toEqual(expectedToken);
-    expect(google.requestCredential).toHaveBeenLastCalledWith('client-id', false);
+    expect(google.requestAnyAccount).toHaveBeenCalledWith('client-id');
   });
 
   it('returns no token when the phone has no account', async () => {
@@ -148,7 +152,7 @@ describe('on Android', () => {
 
   it('rejects when Credential Manager fails', async () => {
     const { google, identity } = setUpIdentity();
-    google.requestCredential.mockRejectedValue(networkError);
+    google.requestAuthorizedAccount.mockRejectedValue(networkError);
     await expect(identity.requestToken()).rejects.toBe(networkError);
   });
 

@@ -11,10 +11,10 @@ export type CredentialResponse = {
 export interface Spec extends TurboModule {
   /** Resolves to the `accountId` of the last credential granted to this installation. */
   getLastAccountId(): Promise<string | null>;
-  requestCredential(
-    serverClientId: string,
-    filterByAuthorizedAccounts: boolean,
-  ): Promise<CredentialResponse>;
+  /** Offers the accounts that have signed in to the app before, and selects a single one itself. */
+  requestAuthorizedAccount(serverClientId: string): Promise<CredentialResponse>;
+  /** Opens the account chooser, which can add an account and ignores the sign-in prompts setting. */
+  requestAnyAccount(serverClientId: string): Promise<CredentialResponse>;
 }
 
 export default TurboModuleRegistry.get<Spec>('SniplingIdentityAndroid');
