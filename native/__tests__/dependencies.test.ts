@@ -34,9 +34,10 @@ describe('autolinking', () => {
   });
 });
 
-it('has a resizer patch for the installed version', () => {
-  const version = dependencyVersions['@bam.tech/react-native-image-resizer'];
-  expect(listFiles('patches', /\.patch$/)).toContain(
-    `patches/@bam.tech+react-native-image-resizer+${version}.patch`,
-  );
-});
+it.each(['@bam.tech/react-native-image-resizer', 'react-native-paper', 'react-native-share'])(
+  'has a patch for the installed version of %s',
+  packageName => {
+    const fileName = `${packageName.replace('/', '+')}+${dependencyVersions[packageName]}.patch`;
+    expect(listFiles('patches', /\.patch$/)).toContain(`patches/${fileName}`);
+  },
+);
