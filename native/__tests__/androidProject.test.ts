@@ -76,6 +76,8 @@ it('requests only the permissions that the app uses', () => {
 
 it.each([
   'SCHEDULE_EXACT_ALARM',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
   'USE_FULL_SCREEN_INTENT',
   'FOREGROUND_SERVICE',
   'WRITE_EXTERNAL_STORAGE',

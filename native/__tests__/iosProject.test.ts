@@ -104,6 +104,17 @@ it('declares no tracking in the privacy manifest', () => {
   expect(readPropertyList('PrivacyInfo.xcprivacy').NSPrivacyTracking).toBe(false);
 });
 
+it.each(['DiskSpace', 'FileTimestamp', 'SystemBootTime', 'UserDefaults'])(
+  'declares the %s API category in the privacy manifest',
+  category => {
+    expect(readPropertyList('PrivacyInfo.xcprivacy').NSPrivacyAccessedAPITypes).toContainEqual(
+      expect.objectContaining({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+      }),
+    );
+  },
+);
+
 it('has every asset that the launch screen names', () => {
   const storyboard = readText('ios/Snipling/LaunchScreen.storyboard');
   const assetNames = listFiles('ios/Snipling/Images.xcassets', /set\/Contents\.json$/).map(
