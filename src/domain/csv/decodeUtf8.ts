@@ -12,7 +12,7 @@ function continuesSequence(byte = 0): boolean {
   return byte >> 6 === 0b10 || byte === LINE_FEED;
 }
 
-/** `decodeURIComponent` is the one strict UTF-8 decoder that every Hermes version has. */
+/** React Native 0.86's Hermes has no `TextDecoder`; `decodeURIComponent` is its strict decoder. */
 function decodeChunk(bytes: Uint8Array): string {
   if (bytes.includes(0)) {
     throw new ImportError('not_utf8', 'The file contains a NUL byte');
