@@ -13,22 +13,19 @@ import { startSync } from '../sync/startSync';
 import { CrashScreen } from './CrashScreen';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ErrorNotice } from './notices/ErrorNotice';
-import { useNoticeTimeout } from './notices/useNoticeTimeout';
+import { useNoticeLifecycle } from './notices/useNoticeLifecycle';
 
 function LoadedApp() {
   const dispatch = useAppDispatch();
   useEffect(() => dispatch(startSync()), [dispatch]);
-  useNoticeTimeout();
+  useNoticeLifecycle();
 
   return (
-    <>
-      <SheetProvider>
-        <RootNavigator />
-        <UpgradeSheet />
-        <SyncDecisionSheet />
-      </SheetProvider>
-      <ErrorNotice />
-    </>
+    <SheetProvider overlay={<ErrorNotice />}>
+      <RootNavigator />
+      <UpgradeSheet />
+      <SyncDecisionSheet />
+    </SheetProvider>
   );
 }
 

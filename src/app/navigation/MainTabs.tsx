@@ -11,7 +11,7 @@ import { TasksScreen } from '../../features/reminders/screens/TasksScreen';
 import { SettingsScreen } from '../../features/settings/screens/SettingsScreen';
 import type { TabParamList } from '../../shared/navigation/routes';
 import { TabBar } from '../../shared/ui/TabBar';
-import { InfoNotice } from '../notices/InfoNotice';
+import { SnackbarLayout } from '../notices/SnackbarLayout';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -62,12 +62,7 @@ function MainTabBar({ state, navigation }: BottomTabBarProps) {
 }
 
 function renderTabLayout({ children }: { children: ReactNode }) {
-  return (
-    <>
-      {children}
-      <InfoNotice bottomInset={0} />
-    </>
-  );
+  return <SnackbarLayout bottomInset={0}>{children}</SnackbarLayout>;
 }
 
 export function MainTabs() {

@@ -12,7 +12,7 @@ import { PhotoViewerScreen } from '../../features/photos/screens/PhotoViewerScre
 import { TimeLapseScreen } from '../../features/photos/screens/TimeLapseScreen';
 import type { RootStackParamList } from '../../shared/navigation/routes';
 import { useNavigationTheme } from '../../shared/theme/useNavigationTheme';
-import { InfoNotice } from '../notices/InfoNotice';
+import { SnackbarLayout } from '../notices/SnackbarLayout';
 import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -24,12 +24,7 @@ export function RootNavigator() {
   const { bottom } = useSafeAreaInsets();
 
   function renderStackLayout({ children }: { children: ReactNode }) {
-    return (
-      <>
-        {children}
-        <InfoNotice bottomInset={bottom} />
-      </>
-    );
+    return <SnackbarLayout bottomInset={bottom}>{children}</SnackbarLayout>;
   }
 
   return (

@@ -31,7 +31,5 @@ const useStyles = createStyles(({ colors, typography, sizes }) => ({
     padding: 0,
     fontSize: typography.body.fontSize,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/useTheme';
 import { GradientFill } from './GradientFill';
+import { SnackbarAnchor } from './SnackbarAnchor';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -46,11 +47,11 @@ export function Screen({
         <View style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
           <View style={[styles.fill, styles.column, isWide && styles.wideColumn]}>{children}</View>
           {footer ? (
-            <View
-              style={[styles.column, styles.footer, { paddingBottom: footerInset + spacing.md }]}
+            <SnackbarAnchor
+              style={[styles.column, styles.footer, { marginBottom: footerInset + spacing.md }]}
             >
               {footer}
-            </View>
+            </SnackbarAnchor>
           ) : null}
         </View>
       </KeyboardAvoidingView>

@@ -1,6 +1,5 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import Animated, {
   Extrapolation,
@@ -15,27 +14,37 @@ import { useHardwareBack } from '../hooks/useHardwareBack';
 import { createStyles } from '../theme/createStyles';
 import { timingConfig } from '../theme/timingConfig';
 import { motion, spacing } from '../theme/tokens';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
-import type { SheetContent } from './SheetContext';
 import { SheetBackground } from './SheetBackground';
+import { SheetBody } from './SheetBody';
+import type { SheetContent } from './SheetContext';
 
 interface SheetFrameProps {
   entryKey: number;
   content: SheetContent;
   isTopmost: boolean;
   isClosing: boolean;
+  overlay: ReactNode;
   onExited: (entryKey: number) => void;
 }
 
 /** Draws one entry of `SheetProvider`. Features use `Sheet`. */
-export function SheetFrame({ entryKey, content, isTopmost, isClosing, onExited }: SheetFrameProps) {
-  const { title, onClose, isTitleHidden = false, isPadded = true, children } = content;
-  const { t } = useTranslation('ui');
+export function SheetFrame({
+  entryKey,
+  content,
+  isTopmost,
+  isClosing,
+  overlay,
+  onExited,
+}: SheetFrameProps) {
+  const { title, onClose } = content;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [swipeCloseCount, setSwipeCloseCount] = useState(0);
+  const [containerHeight, setContainerHeight] = useState<number>();
+  // BottomSheet does not move to position 0 when its container shrinks, so a sheet as tall as the
+  // container would stay behind the keyboard. The margin keeps its position above 0.
+  const maxHeight = containerHeight && containerHeight - insets.top - spacing.md;
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], Extrapolation.CLAMP),
@@ -72,14 +81,17 @@ export function SheetFrame({ entryKey, content, isTopmost, isClosing, onExited }
       aria-modal={isTopmost}
       aria-hidden={!isTopmost}
       onAccessibilityEscape={onClose}
-      style={[styles.overlay, isClosing && styles.closing]}
+      style={[styles.fill, isClosing && styles.closing]}
     >
-      <Animated.View aria-hidden style={[styles.overlay, styles.scrim, scrimStyle]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.overlay} />
+      <Animated.View aria-hidden style={[styles.fill, styles.scrim, scrimStyle]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
       </Animated.View>
-      {/* Shrinking the container keeps any TextInput above the keyboard on both platforms. */}
+      {/* BottomSheet's own keyboard handling works only with its own text input. */}
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-        <View style={styles.container}>
+        <View
+          onLayout={event => setContainerHeight(event.nativeEvent.layout.height)}
+          style={styles.container}
+        >
           <BottomSheet
             ref={sheetRef}
             accessible={false}
@@ -87,38 +99,25 @@ export function SheetFrame({ entryKey, content, isTopmost, isClosing, onExited }
             accessibilityLabel={null}
             animatedIndex={animatedIndex}
             animationConfigs={timingConfig}
-            topInset={insets.top + spacing.md}
+            topInset={insets.top}
+            maxDynamicContentSize={maxHeight}
             enablePanDownToClose
             handleComponent={null}
             backgroundComponent={SheetBackground}
             onClose={handleSheetClosed}
             style={styles.sheet}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={styles.handle} />
-              <View style={[styles.header, isTitleHidden && styles.floatingHeader]}>
-                {!isTitleHidden && (
-                  <AppText role="heading" variant="titleSmall" style={styles.title}>
-                    {title}
-                  </AppText>
-                )}
-                <IconButton variant="plain" icon="close" label={t('close')} onPress={onClose} />
-              </View>
-              <View
-                style={[isPadded && styles.padded, { paddingBottom: insets.bottom + spacing.lg }]}
-              >
-                {children}
-              </View>
-            </BottomSheetScrollView>
+            <SheetBody {...content} />
           </BottomSheet>
         </View>
       </KeyboardAvoidingView>
+      {overlay}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, radii, sizes }) => ({
-  overlay: { position: 'absolute', inset: 0 },
+  fill: { position: 'absolute', inset: 0 },
   closing: { pointerEvents: 'none' },
   scrim: { backgroundColor: colors.scrim },
   keyboardArea: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
@@ -128,22 +127,4 @@ const useStyles = createStyles(({ colors, radii, sizes }) => ({
     borderTopRightRadius: radii.panel,
     overflow: 'hidden',
   },
-  handle: {
-    width: 40,
-    height: 4,
-    alignSelf: 'center',
-    marginVertical: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.outline,
-  },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-    paddingBottom: spacing.xs,
-  },
-  floatingHeader: { position: 'absolute', top: spacing.xs, right: 0, zIndex: 1 },
-  title: { flex: 1, paddingVertical: spacing.sm + 1 },
-  padded: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

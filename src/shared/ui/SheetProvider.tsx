@@ -12,11 +12,17 @@ interface SheetEntry {
   content: SheetContent;
 }
 
+interface SheetProviderProps {
+  /** Drawn above everything, inside the topmost sheet: a screen reader reaches nothing outside it. */
+  overlay?: ReactNode;
+  children: ReactNode;
+}
+
 /**
  * Renders every open `Sheet` above `children`. Mount it once, inside the providers whose context
  * sheet content needs. Screens must not use native modal presentation, which would cover it.
  */
-export function SheetProvider({ children }: { children: ReactNode }) {
+export function SheetProvider({ overlay, children }: SheetProviderProps) {
   const [entries, setEntries] = useState<SheetEntry[]>([]);
   const nextKey = useRef(0);
 
@@ -56,9 +62,11 @@ export function SheetProvider({ children }: { children: ReactNode }) {
           content={entry.content}
           isTopmost={entry === topEntry}
           isClosing={entry.ownerId === null}
+          overlay={entry === topEntry && overlay}
           onExited={removeEntry}
         />
       ))}
+      {topEntry === undefined && overlay}
     </SheetContext>
   );
 }

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStyles } from '../theme/createStyles';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -13,12 +12,11 @@ interface SnackbarProps {
   tone?: 'neutral' | 'error';
 }
 
-/** The parent positions and dismisses it. Change its `key` to announce the same message again. */
+/** The parent positions, announces and dismisses it. */
 export function Snackbar({ message, action, tone = 'neutral' }: SnackbarProps) {
   const styles = useStyles();
   const isError = tone === 'error';
   const color = isError ? 'onDanger' : 'onInverseSurface';
-  useAnnouncement(message);
 
   return (
     <View style={[styles.snackbar, isError && styles.error]}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useScrollToFocusedInput } from '../../../../shared/hooks/useScrollToFocusedInput';
 import { spacing } from '../../../../shared/theme/tokens';
 import { Card } from '../../../../shared/ui/Card';
 import { DateField } from '../../../../shared/ui/DateField';
@@ -31,9 +32,14 @@ export function FormFields({
   const { t } = useTranslation('cuttingForm');
   const { control } = form;
   const { scrollViewRef, contentRef, createFieldRef } = useScrollToError(form.formState);
+  const focusProps = useScrollToFocusedInput(scrollViewRef, contentRef);
 
   return (
-    <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.scrollContent}>
+    <ScreenScrollView
+      ref={scrollViewRef}
+      contentContainerStyle={styles.scrollContent}
+      {...focusProps}
+    >
       <View ref={contentRef} style={styles.fields}>
         {banner}
         <View ref={createFieldRef('parentPlant')}>

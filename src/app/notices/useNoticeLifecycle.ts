@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { noticeDismissed } from '../../store/feedback/feedbackSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 const NOTICE_TIMEOUT_MS = { info: 7_000, error: 10_000 };
 
-export function useNoticeTimeout(): void {
+/** Announces each notice once, wherever it is drawn, and dismisses it after its timeout. */
+export function useNoticeLifecycle(): void {
   const dispatch = useAppDispatch();
   const notice = useAppSelector(state => state.feedback.notice);
 
@@ -12,6 +14,7 @@ export function useNoticeTimeout(): void {
     if (!notice) {
       return;
     }
+    AccessibilityInfo.announceForAccessibility(notice.message);
     const timer = setTimeout(() => dispatch(noticeDismissed()), NOTICE_TIMEOUT_MS[notice.tone]);
     return () => clearTimeout(timer);
   }, [dispatch, notice]);
