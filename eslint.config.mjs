@@ -7,6 +7,7 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/__tests__/**', '**/*.test.{ts,tsx}'];
+const MISSING_ON_HERMES = ['structuredClone', 'TextDecoder'];
 
 /** The other directories of src/ that each one may import. */
 const ALLOWED_IMPORTS = {
@@ -112,7 +113,19 @@ export default defineConfig(
     files: ['src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-globals': ['error', '__DEV__', 'Buffer', 'document', 'process', 'window'],
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        'Buffer',
+        'document',
+        'process',
+        'window',
+        ...MISSING_ON_HERMES,
+      ],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Intl', property: 'RelativeTimeFormat', message: 'Hermes lacks it.' },
+      ],
       'no-restricted-imports': ['error', { patterns: restrictedPackages }],
       'no-restricted-syntax': ['error', ...browserBranchSelectors, ...colorLiteralSelectors],
     },

@@ -25,7 +25,5 @@ export function startApp<AppServices extends Services>(
   const watchers = [watchClock, watchLanguage, watchPurchases, watchNotifications, watchPhotoFiles];
   const stop = combineUnsubscribes(watchers.map(watch => store.dispatch(watch())));
   void store.dispatch(loadLibrary());
-  // The last export can be as large as the library. A failure leaves it for the next launch.
-  services.fileSystem.clearTemporaryFiles().catch(() => {});
   return { services, store, stop };
 }
