@@ -1,9 +1,5 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 import {
   createEmptyAggregate,
-  isActive,
-  isArchived,
   isVisible,
   type CuttingAggregate,
   type GetAggregate,
@@ -34,24 +30,17 @@ export function selectAggregate(state: RootState, cuttingId: string): CuttingAgg
   return aggregate && isVisible(aggregate) ? aggregate : undefined;
 }
 
-/** The selector returns the same array until one of the matching aggregates changes. */
-function createFilteredSelector(
-  predicate: (aggregate: StoredAggregate) => aggregate is CuttingAggregate,
-) {
-  return createSelector(
-    [selectStoredAggregates],
-    (aggregates): readonly CuttingAggregate[] => aggregates.filter(predicate),
-    {
-      memoize: lruMemoize,
-      argsMemoize: lruMemoize,
-      memoizeOptions: { resultEqualityCheck: shallowEqual },
-    },
-  );
+export function selectVisibleAggregates(state: RootState): readonly CuttingAggregate[] {
+  return state.library.visibleAggregates;
 }
 
-export const selectVisibleAggregates = createFilteredSelector(isVisible);
-export const selectActiveAggregates = createFilteredSelector(isActive);
-export const selectArchivedAggregates = createFilteredSelector(isArchived);
+export function selectActiveAggregates(state: RootState): readonly CuttingAggregate[] {
+  return state.library.activeAggregates;
+}
+
+export function selectArchivedAggregates(state: RootState): readonly CuttingAggregate[] {
+  return state.library.archivedAggregates;
+}
 
 export function selectActiveCount(state: RootState): number {
   return selectActiveAggregates(state).length;

@@ -5,8 +5,12 @@ import {
   type ChildCollectionName,
   type StoredAggregate,
 } from '../../domain/aggregate';
-import { PORTABLE_SCHEMAS } from '../../domain/portableRecords';
-import type { BaseRecord, Cutting, RecordByCollection } from '../../domain/records';
+import {
+  cuttingSchema,
+  type BaseRecord,
+  type Cutting,
+  type RecordByCollection,
+} from '../../domain/records';
 import { parseValue } from './parseValue';
 import { KEY_PREFIXES } from './storageKeys';
 import type { StorageEntry } from './TransactionalStorage';
@@ -27,19 +31,33 @@ function hasRecordShape(value: Partial<BaseRecord> | null): boolean {
 
 // Records are validated in full before they are written. Repeating that for every event would
 // dominate launch time, so lists get a structural check.
-const recordListSchema = z.custom<BaseRecord[]>(
-  value => Array.isArray(value) && value.every(hasRecordShape),
-);
+function isRecordList(value: unknown): boolean {
+  return Array.isArray(value) && value.every(hasRecordShape);
+}
 
-const headSchema = z.object({
-  cutting: PORTABLE_SCHEMAS.cuttings.nullable(),
-  pages: z.array(z.object({ key: z.string(), collection: z.enum(CHILD_COLLECTION_NAMES) })),
-  events: recordListSchema,
-  photos: recordListSchema,
-  reminders: recordListSchema,
-});
+function isPageReference(value: Partial<Page> | null): boolean {
+  return (
+    typeof value?.key === 'string' && CHILD_COLLECTION_NAMES.some(name => name === value.collection)
+  );
+}
 
-export type Head = z.infer<typeof headSchema>;
+export interface Head extends Record<ChildCollectionName, BaseRecord[]> {
+  cutting: Cutting | null;
+  pages: Omit<Page, 'records'>[];
+}
+
+/** A predicate, because `z.object` copies what it checks and a launch checks every head. */
+function isHead(value: Partial<Head> | null): boolean {
+  return (
+    Array.isArray(value?.pages) &&
+    value.pages.every(isPageReference) &&
+    CHILD_COLLECTION_NAMES.every(name => isRecordList(value[name])) &&
+    (value.cutting === null || cuttingSchema.safeParse(value.cutting).success)
+  );
+}
+
+const recordListSchema = z.custom<BaseRecord[]>(isRecordList);
+const headSchema = z.custom<Head>(isHead);
 
 export function parseHead(value: string | undefined): Head | undefined {
   return parseValue(value, headSchema);
@@ -62,7 +80,7 @@ export function decodeAggregate(id: string, head: Head, pages: readonly Page[]):
   }
   return {
     id,
-    cutting: head.cutting as Cutting | null,
+    cutting: head.cutting,
     events: joinRecords('events'),
     photos: joinRecords('photos'),
     reminders: joinRecords('reminders'),
