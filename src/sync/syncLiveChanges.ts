@@ -1,12 +1,9 @@
-import type { CollectionName } from '../domain/records';
-import type { RemoteSnapshot } from '../services/SyncBackend';
-import { combineUnsubscribes } from '../services/Unsubscribe';
 import { selectStoredAggregates } from '../store/library/librarySelectors';
 import { watchSelector } from '../store/watchSelector';
-import { DOWNLOAD_ORDER } from './catchUp';
-import { advanceCursor, getQueryStart } from './cursors';
+import { advanceCursor } from './cursors';
 import { mergeRemoteRecords } from './mergeRemoteRecords';
 import { findUploadableRecords } from './pendingRecords';
+import { RecordListeners, type QueuedSnapshot } from './RecordListeners';
 import { recordSyncResult } from './recordSyncResult';
 import { setStatus, type SyncSession } from './SyncRun';
 import { uploadBatch } from './uploadRecords';
@@ -14,10 +11,6 @@ import { Wakeup } from './Wakeup';
 
 /** A listener slows down as its result grows, so more records than this go by queries instead. */
 export const MAX_LIVE_RECORD_COUNT = 50;
-
-interface QueuedSnapshot extends RemoteSnapshot {
-  collection: CollectionName;
-}
 
 async function mergeSnapshot(
   session: SyncSession,
@@ -36,45 +29,25 @@ async function mergeSnapshot(
 
 /** Merges and uploads changes as they occur. Resolves once there are too many for the listeners. */
 export async function syncLiveChanges(session: SyncSession): Promise<void> {
-  const { account, cancellation } = session;
+  const { cancellation } = session;
   const wakeup = new Wakeup();
-  const snapshots: QueuedSnapshot[] = [];
-  const listenerErrors: unknown[] = [];
-  const receivedIds = new Set<string>();
-
-  const unsubscribe = combineUnsubscribes([
-    session.dispatch(watchSelector(selectStoredAggregates, () => wakeup.signal())),
-    ...DOWNLOAD_ORDER.map(collection =>
-      account.subscribeToRecords(collection, getQueryStart(session, collection), {
-        next(snapshot) {
-          if (snapshot.records.length > 0) {
-            snapshot.records.forEach(({ id }) => receivedIds.add(id));
-            snapshots.push({ ...snapshot, collection });
-            wakeup.signal();
-          }
-        },
-        error(error) {
-          listenerErrors.push(error);
-          wakeup.signal();
-        },
-      }),
-    ),
-  ]);
+  const listeners = new RecordListeners(session, () => wakeup.signal());
+  const stopWatching = session.dispatch(
+    watchSelector(selectStoredAggregates, () => wakeup.signal()),
+  );
   cancellation.addCleanup(() => wakeup.signal());
 
   try {
     // The catch-up before this call counts as a transfer.
     let hasTransferred = true;
-    while (receivedIds.size <= MAX_LIVE_RECORD_COUNT) {
+    while (listeners.receivedIds.size <= MAX_LIVE_RECORD_COUNT) {
       cancellation.throwIfCancelled();
-      if (listenerErrors.length > 0) {
-        throw listenerErrors[0];
-      }
+      listeners.throwIfFailed();
       const uploads = findUploadableRecords(session, MAX_LIVE_RECORD_COUNT + 1);
       if (uploads.length > MAX_LIVE_RECORD_COUNT) {
         return;
       }
-      const snapshot = snapshots.shift();
+      const snapshot = listeners.snapshots.shift();
       if (snapshot) {
         await mergeSnapshot(session, snapshot);
         hasTransferred = true;
@@ -82,6 +55,8 @@ export async function syncLiveChanges(session: SyncSession): Promise<void> {
         setStatus(session, { phase: 'syncing' });
         await uploadBatch(session, uploads);
         hasTransferred = true;
+      } else if (!listeners.areCurrent()) {
+        await wakeup.waitForSignal();
       } else if (hasTransferred) {
         await recordSyncResult(session);
         hasTransferred = false;
@@ -91,6 +66,7 @@ export async function syncLiveChanges(session: SyncSession): Promise<void> {
       }
     }
   } finally {
-    unsubscribe();
+    stopWatching();
+    listeners.close();
   }
 }

@@ -1,6 +1,6 @@
 import type { RemoteAccount, SyncBackend } from '../../../src/services/SyncBackend';
 
-/** Counts the records that a device transfers through `backend`. */
+/** Counts the records that a device transfers through `backend`, and can interfere with them. */
 export class MonitoredBackend implements SyncBackend {
   connectionCount = 0;
   uploadCount = 0;
@@ -8,6 +8,8 @@ export class MonitoredBackend implements SyncBackend {
   purchaseReportCount = 0;
   /** Runs after the server has answered an upload, and before the engine receives the answer. */
   afterUpload: () => Promise<void> | void = () => {};
+  /** Makes every listener's snapshot look as if it came from the SDK's cache. */
+  areListenersStale = false;
 
   constructor(private readonly backend: SyncBackend) {}
 
@@ -49,7 +51,7 @@ export class MonitoredBackend implements SyncBackend {
       subscribeToRecords(collection, since, {
         next: snapshot => {
           this.downloadCount += snapshot.records.length;
-          observer.next(snapshot);
+          observer.next({ ...snapshot, isCurrent: snapshot.isCurrent && !this.areListenersStale });
         },
         error: error => observer.error(error),
       });

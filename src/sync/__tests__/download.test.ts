@@ -74,6 +74,18 @@ describe('cursors', () => {
     expect(second.getPlantNames()).toEqual(['Pothos', 'Pothos']);
   });
 
+  it('merges a snapshot from the cache without advancing the cursor', async () => {
+    const { first, second, cuttingId } = await launchPair(environment);
+    const { cursors } = second.meta;
+    second.backend.areListenersStale = true;
+
+    await renameCutting(first, cuttingId, 'Hoya');
+    await second.waitUntil(() => second.getPlantNames().includes('Hoya'));
+    await first.syncNow();
+
+    expect(second.meta.cursors).toEqual(cursors);
+  });
+
   it('downloads a cutting again after its stored value is quarantined', async () => {
     const { second, cuttingId } = await launchPair(environment);
     second.stop();

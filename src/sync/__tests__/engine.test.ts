@@ -4,6 +4,7 @@ import { MemoryEnvironment } from '../../../dev/testing/sync/MemoryEnvironment';
 import { launchDevice, SyncDevice } from '../../../dev/testing/sync/SyncDevice';
 import { updateDocument } from '../../store/documents/documentThunks';
 import { selectIsUnlocked } from '../../store/purchase/purchaseSelectors';
+import { LISTENER_TIMEOUT_MS } from '../RecordListeners';
 import { getRetryDelay } from '../retryDelay';
 import { setSyncEnabled } from '../syncThunks';
 import { launchPair, renameCutting } from './syncFixtures';
@@ -158,6 +159,17 @@ describe('retries', () => {
 
       expect(await environment.listRecordIds(device.uid, 'cuttings')).toHaveLength(expectedCount);
     }
+  });
+
+  it('reports no completed sync, and then an error, while the listeners stay stale', async () => {
+    jest.useFakeTimers();
+    const { device } = createDevice();
+    device.backend.areListenersStale = true;
+    await device.launch();
+
+    await jest.advanceTimersByTimeAsync(LISTENER_TIMEOUT_MS);
+
+    expect(device.meta).toMatchObject({ lastSyncAt: null, lastError: 'server_unreachable' });
   });
 
   it('reports a full disk, and downloads the record once there is space', async () => {
