@@ -70,3 +70,10 @@ test('restored draft', async ({ page, openApp, captureScreenshot }) => {
   await expect(getField(page, 'Parent plant')).toHaveValue('Hoya carnosa');
   await captureScreenshot('form-restored-draft');
 });
+
+test('Undo above Save', async ({ page, openApp, captureScreenshot }) => {
+  await openApp({ sample: 'demo' });
+  await page.getByRole('button', { name: /^Done/ }).first().click();
+  await pressButton(page, 'Add cutting');
+  await captureScreenshot('form-undo');
+});

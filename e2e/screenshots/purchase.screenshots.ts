@@ -39,3 +39,24 @@ test('purchase section in Settings', async ({ page, openApp, captureScreenshot }
   await page.evaluate(() => window.preview.services.billing.approvePendingPurchase());
   await captureScreenshot('purchase-section-unlocked');
 });
+
+test('over the limit', async ({ page, openApp, captureScreenshot }) => {
+  await openApp({ sample: 'demo' });
+  await page.getByRole('tab', { name: 'Archive' }).click();
+  await expect(page.getByText('36 finished cuttings')).toBeVisible();
+  // A sync or a restore can pass the limit in the same way.
+  await page.evaluate(() => {
+    const { store } = window.preview;
+    const { aggregates } = store.getState().library;
+    const archived = aggregates.filter(({ cutting }) => cutting?.archived).slice(0, 3);
+    store.dispatch({
+      type: 'library/aggregatesStored',
+      payload: archived.map(item => ({ ...item, cutting: { ...item.cutting, archived: false } })),
+    });
+  });
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(page.getByRole('button', { name: '7/5 active' })).toBeVisible();
+  await captureScreenshot('home-over-limit');
+  await page.getByRole('button', { name: 'Add cutting' }).click();
+  await captureScreenshot('upgrade-over-limit');
+});

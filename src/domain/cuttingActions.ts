@@ -1,5 +1,6 @@
 import type { CuttingAggregate } from './aggregate';
 import { getDayNumber, toCalendarDate, type CalendarDate, type TimeOfDay } from './calendar';
+import { getEndInstant } from './cuttingOrder';
 import { createReminder, DEFAULT_REMINDERS } from './defaultReminders';
 import { createEvent } from './events';
 import { isLive, type BaseRecord, type Cutting, type RecordSet } from './records';
@@ -30,8 +31,7 @@ export interface NewCutting {
 
 /** Returns "Day N" of an active cutting, or the duration in days of an archived one. */
 export function getDayCount(cutting: Cutting, today: CalendarDate): number {
-  const endDate =
-    cutting.archived && cutting.archivedAt !== null ? toCalendarDate(cutting.archivedAt) : today;
+  const endDate = cutting.archived ? toCalendarDate(getEndInstant(cutting)) : today;
   return getDayNumber(cutting.startDate, endDate);
 }
 

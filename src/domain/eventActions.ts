@@ -30,10 +30,7 @@ function setStage(cutting: Cutting, stage: Stage): Cutting[] {
 }
 
 /** Returns a new `event` with its effects on the stage and on the reminder that it completes. */
-export function appendEvent(
-  { cutting, reminders }: CuttingAggregate,
-  event: CuttingEvent,
-): RecordSet {
+function appendEvent({ cutting, reminders }: CuttingAggregate, event: CuttingEvent): RecordSet {
   const reminder = findLiveRecord(reminders, event.reminderId);
   return {
     cuttings: setStage(cutting, getStageAfterEvent(cutting.stage, event)),

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { addCutting, addCuttings, getAggregate } from '../../../../dev/testing/cuttings';
+import { pressButton, pressRadio, pressTab } from '../../../../dev/testing/interactions';
 import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { archiveCutting } from '../../../store/library/cuttingThunks';
@@ -12,7 +13,7 @@ beforeEach(async () => {
 
 async function openArchive(): Promise<void> {
   renderApp(app);
-  await userEvent.press(await screen.findByRole('tab', { name: 'Archive' }));
+  await pressTab('Archive');
 }
 
 function getRowLabels(): string[] {
@@ -49,37 +50,37 @@ describe('with a potted and a failed cutting', () => {
   });
 
   it('filters by outcome', async () => {
-    await userEvent.press(screen.getByRole('radio', { name: 'Potted' }));
+    await pressRadio('Potted');
 
     await waitFor(() => expect(getRowLabels()).toEqual([HOYA_LABEL]));
   });
 
   it('filters by a search query', async () => {
-    await userEvent.press(screen.getByRole('button', { name: 'Search' }));
+    await pressButton('Search');
     await userEvent.paste(await screen.findByRole('searchbox'), 'fern');
 
     await waitFor(() => expect(getRowLabels()).toEqual([FERN_LABEL]));
   });
 
   it('offers to clear a filter that matches nothing', async () => {
-    await userEvent.press(screen.getByRole('radio', { name: 'Gave away' }));
+    await pressRadio('Gave away');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Clear search and filters' }));
+    await pressButton('Clear search and filters');
 
     await waitFor(() => expect(getRowLabels()).toHaveLength(2));
   });
 
   it('unarchives with one press', async () => {
-    await userEvent.press(screen.getByRole('button', { name: 'Unarchive Hoya' }));
+    await pressButton('Unarchive Hoya');
 
     await waitFor(() => expect(getRowLabels()).toEqual([FERN_LABEL]));
     expect(getAggregate(app, hoyaId).cutting.archived).toBe(false);
   });
 
   it('restores the outcome and the end date on Undo', async () => {
-    await userEvent.press(screen.getByRole('button', { name: 'Unarchive Hoya' }));
+    await pressButton('Unarchive Hoya');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+    await pressButton('Undo');
 
     await waitFor(() => expect(getRowLabels()).toContain(HOYA_LABEL));
   });
@@ -87,7 +88,7 @@ describe('with a potted and a failed cutting', () => {
   it('opens the Upgrade sheet instead of unarchiving at the free limit', async () => {
     await addCuttings(app, 5);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Unarchive Hoya' }));
+    await pressButton('Unarchive Hoya');
 
     expect(await screen.findByRole('button', { name: 'Buy for $9.99' })).toBeOnTheScreen();
     expect(getAggregate(app, hoyaId).cutting.archived).toBe(true);

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getDayNumber, toCalendarDate } from '../../../domain/calendar';
+import { toCalendarDate } from '../../../domain/calendar';
+import { getDayCount } from '../../../domain/cuttingActions';
 import { getEndInstant } from '../../../domain/cuttingOrder';
 import { getCuttingName, getCuttingQualifier, joinLabels } from '../../../i18n/labels';
 import { useFormatters } from '../../../shared/format/useFormatters';
@@ -14,11 +15,11 @@ import { unarchiveCutting } from '../../../store/library/cuttingThunks';
 import { selectAggregate } from '../../../store/library/librarySelectors';
 import { ChipLine } from '../../cuttings/components/list/ChipLine';
 import { CuttingRowFrame } from '../../cuttings/components/list/CuttingRowFrame';
+import { getOutcomeLabel } from '../getOutcomeLabel';
 import { OUTCOME_APPEARANCES } from '../outcomeAppearance';
 
 export const ArchiveRow = memo(function ArchiveRow({ cuttingId }: { cuttingId: string }) {
-  const { t } = useTranslation();
-  const { t: tArchive } = useTranslation('archive');
+  const { t } = useTranslation(['common', 'archive']);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { formatShortDate } = useFormatters();
@@ -34,18 +35,17 @@ export const ArchiveRow = memo(function ArchiveRow({ cuttingId }: { cuttingId: s
   const labels = {
     name: getCuttingName(t, cutting),
     qualifier: getCuttingQualifier(cutting),
-    outcome: joinLabels(
-      t(`outcome.${outcome}`),
-      cutting.failureReason && t(`failureReason.${cutting.failureReason}`),
-    ),
-    duration: t('dayCount', { count: getDayNumber(cutting.startDate, endDate) }),
+    outcome: getOutcomeLabel(t, cutting),
+    duration: t('dayCount', { count: getDayCount(cutting, today) }),
     method: t(`method.${cutting.method}`),
-    end: tArchive('endedOn', { date: formatShortDate(endDate, today) }),
+    end: t('archive:endedOn', { date: formatShortDate(endDate, today) }),
   };
   const { name } = labels;
 
   function handleUnarchive(): void {
-    void dispatch(runUndoableAction(unarchiveCutting(cuttingId), tArchive('unarchived', { name })));
+    void dispatch(
+      runUndoableAction(unarchiveCutting(cuttingId), t('archive:unarchived', { name })),
+    );
   }
 
   return (
@@ -58,7 +58,7 @@ export const ArchiveRow = memo(function ArchiveRow({ cuttingId }: { cuttingId: s
       trailing={
         <IconButton
           icon="archive-arrow-up-outline"
-          label={tArchive('unarchive', { name })}
+          label={t('archive:unarchive', { name })}
           onPress={handleUnarchive}
         />
       }

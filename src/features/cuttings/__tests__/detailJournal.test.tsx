@@ -32,11 +32,6 @@ async function openEventSheet() {
   await pressButton(/^Water change, Day 10/);
 }
 
-/** The notice is outside the open sheet, whose modality hides it from default queries. */
-function findErrorNotice(message: RegExp) {
-  return screen.findByText(message, { includeHiddenElements: true });
-}
-
 async function enterNote(text: string) {
   await userEvent.paste(await screen.findByPlaceholderText('What did you notice?'), text);
 }
@@ -149,7 +144,7 @@ describe('the note sheet', () => {
 
     await pressButton('Save');
 
-    await findErrorNotice(/^That wasn’t saved/);
+    await screen.findByText(/^That wasn’t saved/);
     expect(screen.getByDisplayValue('Draft')).toBeOnTheScreen();
   });
 });
@@ -230,7 +225,7 @@ describe('the event sheet', () => {
 
     await pressButton('Save');
 
-    await findErrorNotice(/^This entry was deleted on another device/);
+    await screen.findByText(/^This entry was deleted on another device/);
     expect(screen.getByDisplayValue('Draft')).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { addCutting, addCuttings, getAggregate } from '../../../../dev/testing/cuttings';
 import { chooseMenuAction, openDetail } from '../../../../dev/testing/detailScreen';
@@ -63,6 +63,15 @@ describe('an active cutting', () => {
 
     await screen.findByText('Archived as potted');
     expect(getCutting()).toMatchObject({ archived: true, outcome: 'potted', stage: 8 });
+  });
+
+  it('is offered archiving after a move to the Potted stage', async () => {
+    await pressButton(/^Stage 1 of 8/);
+    await pressRadio('Potted');
+
+    await pressButton('Archive as potted');
+
+    await waitFor(() => expect(getCutting()).toMatchObject({ archived: true, outcome: 'potted' }));
   });
 
   it('has its reminders paused when the offer after Potted up is declined', async () => {
@@ -227,6 +236,26 @@ describe('a cutting taken from another', () => {
     expect(
       await screen.findByRole('button', { name: 'Taken from this one: Pothos' }),
     ).toBeOnTheScreen();
+  });
+
+  it('is one Back from Home after following the links in both directions', async () => {
+    await pressButton('Came from: Mother plant');
+    await pressButton('Taken from this one: Pothos');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  it('opens its source once on a double tap', async () => {
+    const link = screen.getByRole('button', { name: 'Came from: Mother plant' });
+    fireEvent.press(link);
+    fireEvent.press(link);
+    await screen.findByRole('heading', { name: 'Mother plant' });
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Pothos' })).toBeOnTheScreen();
   });
 
   it('loses the link when its source is deleted', async () => {

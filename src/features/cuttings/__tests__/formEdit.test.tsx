@@ -1,8 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addCutting, getAggregate } from '../../../../dev/testing/cuttings';
 import { chooseMenuAction, openDetail } from '../../../../dev/testing/detailScreen';
 import { fillField, getAggregates, saveForm } from '../../../../dev/testing/formScreen';
-import { pressButton, pressRadio } from '../../../../dev/testing/interactions';
+import { pressButton, pressControl, pressRadio } from '../../../../dev/testing/interactions';
 import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { isLive } from '../../../domain/records';
 import { deleteCutting, editCutting } from '../../../store/library/cuttingThunks';
@@ -73,7 +73,7 @@ describe('Edit', () => {
 
   it('keeps the reminders when the offer is declined', async () => {
     await pressRadio('Soil');
-    await userEvent.press(await screen.findByRole('switch', { name: 'Switch reminders to match' }));
+    await pressControl('switch', 'Switch reminders to match');
 
     await saveForm();
 
@@ -91,7 +91,7 @@ describe('Edit', () => {
   it('says so when the cutting is deleted while the form is open', async () => {
     await app.store.dispatch(deleteCutting(cuttingId));
 
-    expect(await screen.findByText('It was deleted, perhaps on another device.')).toBeOnTheScreen();
+    expect(await screen.findByText('This cutting is gone')).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addCutting, addCuttings } from '../../../../dev/testing/cuttings';
 import {
   fillField,
@@ -6,7 +6,12 @@ import {
   openNewCuttingForm,
   saveForm,
 } from '../../../../dev/testing/formScreen';
-import { pickValue, pressButton, pressRadio } from '../../../../dev/testing/interactions';
+import {
+  pickValue,
+  pressButton,
+  pressControl,
+  pressRadio,
+} from '../../../../dev/testing/interactions';
 import { launchApp, relaunchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { selectDraft } from '../../../store/documents/draftThunks';
@@ -43,7 +48,7 @@ describe('saving', () => {
     await fillField('Note', 'Two nodes');
     await fillField('Location', 'Kitchen');
     await fillField('How many', '6');
-    await userEvent.press(screen.getByRole('switch', { name: 'Rooting hormone' }));
+    await pressControl('switch', 'Rooting hormone');
 
     await saveForm();
 
@@ -59,7 +64,7 @@ describe('saving', () => {
 
   it('creates no reminders when "Remind me" is off', async () => {
     await openNewCuttingForm(app);
-    await userEvent.press(screen.getByRole('switch', { name: 'Remind me' }));
+    await pressControl('switch', 'Remind me');
 
     await saveForm();
 

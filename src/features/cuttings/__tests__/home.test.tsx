@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { createDemoLibrary } from '../../../../dev/sampleData/createDemoLibrary';
 import { addCutting, addCuttings, getAggregate, unlockApp } from '../../../../dev/testing/cuttings';
-import { pressButton } from '../../../../dev/testing/interactions';
+import { pressButton, pressRadio, pressTab } from '../../../../dev/testing/interactions';
 import { launchApp, relaunchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { noticeDismissed } from '../../../store/feedback/feedbackSlice';
@@ -68,7 +68,7 @@ it('acceptance check 4: archiving one of five cuttings allows a new one', async 
   await pressButton('Back');
 
   expect(await screen.findByText('5/5 active')).toBeOnTheScreen();
-  await userEvent.press(screen.getByRole('tab', { name: 'Archive' }));
+  await pressTab('Archive');
   expect(await screen.findByText('1 finished cutting')).toBeOnTheScreen();
 });
 
@@ -236,7 +236,7 @@ describe('search', () => {
     ['Location: Any location', 'Bedroom window', 'Tradescantia ×6'],
   ])('filters with "%s"', async (chipName, optionName, expectedName) => {
     await pressButton(chipName);
-    await userEvent.press(await screen.findByRole('radio', { name: optionName }));
+    await pressRadio(optionName);
 
     await waitFor(() => expect(getCardNames()).toEqual([expectedName]));
   });

@@ -55,8 +55,7 @@ function summarizeReminder(
 
 /** What a Home card or row shows; null once the cutting is deleted. */
 export function useCuttingSummary(cuttingId: string) {
-  const { t } = useTranslation();
-  const { t: tHome } = useTranslation('home');
+  const { t } = useTranslation(['common', 'home']);
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const resumeDate = useAppSelector(selectStoredResumeDate);
@@ -72,7 +71,7 @@ export function useCuttingSummary(cuttingId: string) {
     : {
         icon: 'bell-off-outline',
         tint: 'textSecondary',
-        title: tHome(reminders.some(isLive) ? 'remindersPaused' : 'noReminders'),
+        title: t(reminders.some(isLive) ? 'home:remindersPaused' : 'home:noReminders'),
         dueLabel: null,
         dueReminder: null,
       };

@@ -23,11 +23,15 @@ export function usePottingFlow(aggregate: CuttingAggregate) {
   const logResult = step?.name === 'offer' ? step.logResult : undefined;
   const hasRootingReminders = Boolean(getPausedReminders(aggregate).reminders?.length);
 
-  async function logPotting() {
-    const result = await dispatch(quickLogEvent(cutting.id, 'potted'));
+  /** `result` is the move to the Potted stage, which one Undo reverts with the user's answer. */
+  function offerArchiving(result: CommitResult) {
     if (result.changes.length > 0) {
       setStep({ name: 'offer', logResult: result });
     }
+  }
+
+  async function logPotting() {
+    offerArchiving(await dispatch(quickLogEvent(cutting.id, 'potted')));
   }
 
   async function archiveAsPotted(quantity?: number) {
@@ -57,6 +61,7 @@ export function usePottingFlow(aggregate: CuttingAggregate) {
     cancelPotting: () => setStep(null),
     submitQuantity: (quantity: number) =>
       quantity < cutting.quantity ? archiveAsPotted(quantity) : logPotting(),
+    offerArchiving,
     archiveAsPotted,
     declineArchiving,
   };

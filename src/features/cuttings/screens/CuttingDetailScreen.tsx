@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { deleteCutting } from '../../../store/library/cuttingThunks';
 import { selectAggregate } from '../../../store/library/librarySelectors';
 import { CuttingDetail } from '../components/detail/CuttingDetail';
-import { MissingCutting } from '../components/detail/MissingCutting';
+import { MissingCutting } from '../components/MissingCutting';
 
 export function CuttingDetailScreen({ route, navigation }: RootScreenProps<'CuttingDetail'>) {
   const { cuttingId, segment = 'journal' } = route.params;

@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addCutting } from '../../../../dev/testing/cuttings';
 import { openDetail } from '../../../../dev/testing/detailScreen';
-import { pressButton } from '../../../../dev/testing/interactions';
+import { pressButton, pressTab } from '../../../../dev/testing/interactions';
 import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import {
@@ -20,14 +20,10 @@ async function storeAggregates(aggregates: CuttingAggregate[]): Promise<void> {
   await app.store.dispatch(updateAggregates(() => aggregates));
 }
 
-async function selectTab(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('tab', { name }));
-}
-
 async function openInsights(aggregates: CuttingAggregate[]): Promise<void> {
   await storeAggregates(aggregates);
   renderApp(app);
-  await selectTab('Insights');
+  await pressTab('Insights');
 }
 
 beforeEach(async () => {
@@ -97,13 +93,13 @@ it('lists five plants until more are requested', async () => {
 it('recomputes after a change only once its tab is shown again', async () => {
   await openInsights([buildCutting({ quantity: 3 }, POTTED)]);
   await screen.findByText('rooted, 3 of 3');
-  await selectTab('Home');
+  await pressTab('Home');
 
   await storeAggregates([buildCutting({}, POTTED), buildCutting({ parentPlant: 'Hoya' })]);
   await screen.findByRole('button', { name: /^Hoya, / });
   expect(screen.getByText('rooted, 3 of 3', { includeHiddenElements: true })).toBeOnTheScreen();
 
-  await selectTab('Insights');
+  await pressTab('Insights');
   expect(await screen.findByText('rooted, 4 of 4')).toBeOnTheScreen();
 });
 

@@ -1,7 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
 import { addCutting, addCuttings, unlockApp } from '../../../../dev/testing/cuttings';
-import { pressButton } from '../../../../dev/testing/interactions';
+import { pressButton, pressTab } from '../../../../dev/testing/interactions';
 import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
@@ -133,7 +133,7 @@ it('says when there is nothing to restore', async () => {
 describe('in Settings', () => {
   beforeEach(async () => {
     renderApp(app);
-    await userEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+    await pressTab('Settings');
   });
 
   it('shows the unlock after a purchase', async () => {

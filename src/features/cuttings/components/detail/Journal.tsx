@@ -16,7 +16,9 @@ import { SectionHeader } from '../../../../shared/ui/SectionHeader';
 import { selectToday } from '../../../../store/clock/clockSlice';
 import { useAppSelector } from '../../../../store/hooks';
 import { RootingEstimate } from '../../../insights/components/RootingEstimate';
+import { usePottingFlow } from '../../hooks/usePottingFlow';
 import { EventForm } from './EventForm';
+import { PottingSheets } from './PottingSheets';
 import { getEventName } from './eventLabels';
 import { EventRow } from './EventRow';
 import { Hero } from './Hero';
@@ -40,6 +42,7 @@ export function Journal({ aggregate, onAddPhoto, onShowReminders }: JournalProps
   const { formatShortDate } = useFormatters();
   const { cutting, events, photos } = aggregate;
   const history = useMemo(() => getHistory(events).reverse(), [events]);
+  const pottingFlow = usePottingFlow(aggregate);
   const [editedEvent, setEditedEvent] = useState<CuttingEvent | null>(null);
   const closeSheet = () => setEditedEvent(null);
 
@@ -51,8 +54,12 @@ export function Journal({ aggregate, onAddPhoto, onShowReminders }: JournalProps
       ) : (
         <JournalReminders aggregate={aggregate} onShowReminders={onShowReminders} />
       )}
-      <QuickLogGrid aggregate={aggregate} onAddPhoto={onAddPhoto} />
-      <StageStepper cutting={cutting} />
+      <QuickLogGrid
+        cutting={cutting}
+        onAddPhoto={onAddPhoto}
+        onPottedUp={pottingFlow.startPotting}
+      />
+      <StageStepper cutting={cutting} onPotted={pottingFlow.offerArchiving} />
       <RootingEstimate aggregate={aggregate} />
       <Lineage cutting={cutting} />
       <SectionHeader title={t('cuttingDetail:history.title')} />
@@ -93,6 +100,7 @@ export function Journal({ aggregate, onAddPhoto, onShowReminders }: JournalProps
         // Anchoring to the first row would scroll the quick-log buttons whenever one logs an event.
         maintainVisibleContentPosition={{ disabled: true }}
       />
+      <PottingSheets cutting={cutting} flow={pottingFlow} />
       {editedEvent && (
         <FormSheet title={getEventName(t, editedEvent)} onClose={closeSheet}>
           {onDirtyChange => (

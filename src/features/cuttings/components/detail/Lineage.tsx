@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { Fragment, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +14,7 @@ import { SectionHeader } from '../../../../shared/ui/SectionHeader';
 import { selectToday } from '../../../../store/clock/clockSlice';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectVisibleAggregates } from '../../../../store/library/librarySelectors';
+import { useOpenRelative } from '../../hooks/useOpenRelative';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -27,7 +27,7 @@ const RELATION_ICONS: Record<Relative['relation'], IconName> = {
 
 function RelativeRow({ relation, cutting }: Relative) {
   const { t } = useTranslation(['common', 'cuttingDetail']);
-  const navigation = useNavigation();
+  const openRelative = useOpenRelative();
   const today = useAppSelector(selectToday);
   const title = joinLabels(getCuttingName(t, cutting), cutting.label);
   const relationLabel = t(`cuttingDetail:lineage.${relation}`);
@@ -43,9 +43,7 @@ function RelativeRow({ relation, cutting }: Relative) {
       title={title}
       subtitle={joinLabels(relationLabel, status)}
       accessibilityLabel={`${relationLabel}: ${title}`}
-      onPress={() =>
-        navigation.dispatch(StackActions.push('CuttingDetail', { cuttingId: cutting.id }))
-      }
+      onPress={() => openRelative(cutting.id)}
     />
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { CuttingAggregate } from '../../../../domain/aggregate';
+import type { Cutting } from '../../../../domain/records';
 import { EVENT_APPEARANCES } from '../../../../shared/eventAppearance';
 import { useLayout } from '../../../../shared/hooks/useLayout';
 import { createStyles } from '../../../../shared/theme/createStyles';
@@ -11,10 +11,8 @@ import { AppText } from '../../../../shared/ui/AppText';
 import { FormSheet } from '../../../../shared/ui/FormSheet';
 import { Icon } from '../../../../shared/ui/Icon';
 import { useAppDispatch } from '../../../../store/hooks';
-import { usePottingFlow } from '../../hooks/usePottingFlow';
 import { quickLogEvent } from './detailThunks';
 import { NoteForm } from './NoteForm';
-import { PottingSheets } from './PottingSheets';
 
 const ACTIVE_TYPES = [
   'water_change',
@@ -31,19 +29,18 @@ const ARCHIVED_TYPES = ['note', 'photo'] as const;
 const MAX_FOUR_COLUMN_FONT_SCALE = 1.25;
 
 interface QuickLogGridProps {
-  aggregate: CuttingAggregate;
+  cutting: Cutting;
   onAddPhoto: () => void;
+  onPottedUp: () => void;
 }
 
-export function QuickLogGrid({ aggregate, onAddPhoto }: QuickLogGridProps) {
+export function QuickLogGrid({ cutting, onAddPhoto, onPottedUp }: QuickLogGridProps) {
   const { t } = useTranslation(['cuttingDetail', 'common']);
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { fontScale } = useLayout();
-  const pottingFlow = usePottingFlow(aggregate);
   const [isNoteOpen, setIsNoteOpen] = useState(false);
   const closeNote = () => setIsNoteOpen(false);
-  const { cutting } = aggregate;
 
   function handlePress(type: (typeof ACTIVE_TYPES)[number]) {
     switch (type) {
@@ -52,7 +49,7 @@ export function QuickLogGrid({ aggregate, onAddPhoto }: QuickLogGridProps) {
       case 'note':
         return setIsNoteOpen(true);
       case 'potted':
-        return pottingFlow.startPotting();
+        return onPottedUp();
       default:
         void dispatch(quickLogEvent(cutting.id, type));
     }
@@ -79,7 +76,6 @@ export function QuickLogGrid({ aggregate, onAddPhoto }: QuickLogGridProps) {
           </View>
         </AppPressable>
       ))}
-      <PottingSheets cutting={cutting} flow={pottingFlow} />
       {isNoteOpen && (
         <FormSheet title={t('entry.addNote')} onClose={closeNote}>
           {onDirtyChange => (

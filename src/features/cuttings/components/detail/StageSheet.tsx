@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { STAGES, type Cutting, type Stage } from '../../../../domain/records';
+import { POTTED_STAGE } from '../../../../domain/stages';
 import { normalizeText } from '../../../../domain/text';
 import { CuttingIllustration } from '../../../../shared/illustration/CuttingIllustration';
 import { createStyles } from '../../../../shared/theme/createStyles';
@@ -11,15 +12,18 @@ import { Icon } from '../../../../shared/ui/Icon';
 import { Sheet } from '../../../../shared/ui/Sheet';
 import { runUndoableAction } from '../../../../store/feedback/undoThunks';
 import { useAppDispatch } from '../../../../store/hooks';
+import type { CommitResult } from '../../../../store/library/commitAction';
 import { changeStage } from '../../../../store/library/cuttingThunks';
 
-interface StageSheetProps {
+export interface StageSheetProps {
   cutting: Cutting;
   isOpen: boolean;
+  /** Called once an active cutting's move to the Potted stage is stored. */
+  onPotted: (result: CommitResult) => void;
   onClose: () => void;
 }
 
-export function StageSheet({ cutting, isOpen, onClose }: StageSheetProps) {
+export function StageSheet({ cutting, isOpen, onPotted, onClose }: StageSheetProps) {
   const { t } = useTranslation(['cuttingDetail', 'common']);
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -27,9 +31,13 @@ export function StageSheet({ cutting, isOpen, onClose }: StageSheetProps) {
 
   async function selectStage(stage: Stage) {
     const message = t('stage.changed', { name: t(`common:stage.${stage}`) });
-    const { status } = await dispatch(runUndoableAction(changeStage(cutting.id, stage), message));
-    if (status === 'saved') {
-      onClose();
+    const result = await dispatch(runUndoableAction(changeStage(cutting.id, stage), message));
+    if (result.status !== 'saved') {
+      return;
+    }
+    onClose();
+    if (stage === POTTED_STAGE && !cutting.archived) {
+      onPotted(result);
     }
   }
 

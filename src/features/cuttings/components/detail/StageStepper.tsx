@@ -2,12 +2,12 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { STAGES, type Cutting, type Stage } from '../../../../domain/records';
+import { STAGES, type Stage } from '../../../../domain/records';
 import { createStyles } from '../../../../shared/theme/createStyles';
 import { AppPressable } from '../../../../shared/ui/AppPressable';
 import { AppText } from '../../../../shared/ui/AppText';
 import { Icon } from '../../../../shared/ui/Icon';
-import { StageSheet } from './StageSheet';
+import { StageSheet, type StageSheetProps } from './StageSheet';
 
 function StageDot({ stage, currentStage }: { stage: Stage; currentStage: Stage }) {
   const styles = useStyles();
@@ -31,7 +31,7 @@ function StageDot({ stage, currentStage }: { stage: Stage; currentStage: Stage }
   );
 }
 
-export function StageStepper({ cutting }: { cutting: Cutting }) {
+export function StageStepper({ cutting, onPotted }: Pick<StageSheetProps, 'cutting' | 'onPotted'>) {
   const { t } = useTranslation(['cuttingDetail', 'common']);
   const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -71,7 +71,12 @@ export function StageStepper({ cutting }: { cutting: Cutting }) {
           ))}
         </View>
       </AppPressable>
-      <StageSheet cutting={cutting} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <StageSheet
+        cutting={cutting}
+        isOpen={isSheetOpen}
+        onPotted={onPotted}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }

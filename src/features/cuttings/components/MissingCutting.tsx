@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { CuttingIllustration } from '../../../../shared/illustration/CuttingIllustration';
-import { EmptyState } from '../../../../shared/ui/EmptyState';
-import { Header } from '../../../../shared/ui/Header';
-import { Screen } from '../../../../shared/ui/Screen';
-import { LibraryGate } from '../../../library/LibraryGate';
+import { CuttingIllustration } from '../../../shared/illustration/CuttingIllustration';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { Header } from '../../../shared/ui/Header';
+import { Screen } from '../../../shared/ui/Screen';
+import { LibraryGate } from '../../library/LibraryGate';
 
 /** A cutting counts as deleted only once the archived cuttings have loaded too. */
 export function MissingCutting({ onBack }: { onBack: () => void }) {
