@@ -32,7 +32,7 @@ test('moves a library with its photos from an iPhone to an empty Android phone',
   await openRestore(page);
   await chooseBackupFile(page, zip);
   await page.getByRole('button', { name: 'Restore', exact: true }).click();
-  await page.getByRole('button', { name: 'See my cuttings' }).click({ timeout: 60_000 });
+  await page.getByRole('button', { name: 'Show my cuttings' }).click({ timeout: 60_000 });
 
   await expect(page.getByRole('button', { name: /Monstera/ }).first()).toBeVisible();
   await reloadApp(page);

@@ -49,6 +49,16 @@ test('import progress', async ({ page, captureScreenshot }) => {
   await captureScreenshot('import-progress');
 });
 
+test('import save error', async ({ page, captureScreenshot }) => {
+  await chooseCsvFile(page, 'Plant,Date\nPothos,2025-03-25');
+  await page.evaluate(() => {
+    window.preview.services.storage.writeFaults.error = new Error('ENOSPC');
+  });
+  await page.getByRole('button', { name: 'Import 1 cutting' }).click();
+  await expect(page.getByText('The import stopped')).toBeVisible();
+  await captureScreenshot('import-save-error');
+});
+
 test('import file error', async ({ page, captureScreenshot }) => {
   await chooseCsvFile(page, Buffer.from('Plant,Date', 'utf16le'));
   await captureScreenshot('import-error');

@@ -1,19 +1,16 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { TEST_NOW } from '../../../../dev/fakes/createFakeServices';
 import { generateLibrary } from '../../../../dev/sampleData/generateLibrary';
 import { createBackupZip, getPortableRecords, storeLibrary } from '../../../../dev/testing/backups';
 import { addCutting } from '../../../../dev/testing/cuttings';
+import { pressButton, pressTab } from '../../../../dev/testing/interactions';
 import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { deleteCutting } from '../../../store/library/cuttingThunks';
 
-async function pressButton(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openSettings(app: TestApp): Promise<void> {
   renderApp(app);
-  await userEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await pressTab('Settings');
 }
 
 async function chooseBackupFile(app: TestApp, content: Uint8Array): Promise<void> {
@@ -96,6 +93,18 @@ describe('Restore', () => {
 
     expect(await screen.findByText(/Restoring brings them back/)).toBeOnTheScreen();
     expect(screen.getByText('1 cutting · 2 reminders')).toBeOnTheScreen();
+  });
+
+  it('keeps the chosen file when choosing another is cancelled', async () => {
+    const app = await launchApp();
+    await chooseBackupFile(app, await createBackupZip(await launchAppWithPhotos()));
+    await screen.findByText('What will change');
+    app.services.documentPicker.document = null;
+
+    await pressButton('Choose another file');
+    await pressButton('Restore');
+
+    expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
   });
 
   it('names the cause when the file is truncated', async () => {

@@ -19,7 +19,7 @@ export function BackupSheet({
   return (
     <Sheet
       isOpen={jobState.status !== 'idle' || backup !== null}
-      title={t(backup ? 'create.readyTitle' : 'create.title')}
+      title={t(backup ? 'create.readyTitle' : 'rows.create')}
       onClose={closeBackup}
     >
       {jobState.status === 'running' && <JobProgressView progress={jobState.progress} />}

@@ -7,6 +7,7 @@ import { useFormatters } from '../../../shared/format/useFormatters';
 import { createStyles } from '../../../shared/theme/createStyles';
 import { AppText } from '../../../shared/ui/AppText';
 import { Banner } from '../../../shared/ui/Banner';
+import { Button } from '../../../shared/ui/Button';
 import { Card } from '../../../shared/ui/Card';
 import { Divider } from '../../../shared/ui/Divider';
 import { IconBadge } from '../../../shared/ui/IconBadge';
@@ -47,16 +48,21 @@ function BackupContents({ plan: { backup, contents, fileName } }: { plan: Restor
   );
 }
 
+interface RestorePlanViewProps {
+  plan: RestorePlan;
+  onChooseFile: () => void;
+}
+
 /** What the chosen file holds, and what restoring it will change. */
-export function RestorePlanView({ plan }: { plan: RestorePlan }) {
+export function RestorePlanView({ plan, onChooseFile }: RestorePlanViewProps) {
   const { t } = useTranslation('backup');
   const { summary } = plan;
   return (
     <ScreenScrollView>
-      <BackupContents plan={plan} />
       {sumRecordCounts(summary.changes.undeleted) > 0 && (
         <Banner tone="warning" icon="delete-restore" message={t('restore.undeleteWarning')} />
       )}
+      <BackupContents plan={plan} />
       {hasChanges(summary) ? (
         <SectionHeader title={t('restore.changesHeading')} />
       ) : (
@@ -68,9 +74,12 @@ export function RestorePlanView({ plan }: { plan: RestorePlan }) {
       )}
       <RestoreChanges summary={summary} />
       {hasChanges(summary) && (
-        <AppText variant="secondary" color="textSecondary">
-          {t('restore.mergeNote')}
-        </AppText>
+        <>
+          <AppText variant="secondary" color="textSecondary">
+            {t('restore.mergeNote')}
+          </AppText>
+          <Button variant="text" label={t('restore.chooseAnother')} onPress={onChooseFile} />
+        </>
       )}
     </ScreenScrollView>
   );

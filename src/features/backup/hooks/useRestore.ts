@@ -17,9 +17,13 @@ export function useRestore() {
 
   useEffect(() => () => void dispatch(discardRestoreFiles()), [dispatch]);
 
+  /** Cancelling the picker keeps the previous file. */
   function chooseFile(): void {
     setPlan(null);
-    void runJob(job => dispatch(planRestore(job)), setPlan);
+    void runJob(
+      job => dispatch(planRestore(job)),
+      newPlan => setPlan(newPlan ?? plan),
+    );
   }
 
   function startRestore({ backup }: RestorePlan): void {

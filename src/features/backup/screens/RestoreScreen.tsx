@@ -1,17 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CuttingIllustration } from '../../../shared/illustration/CuttingIllustration';
 import { Button } from '../../../shared/ui/Button';
 import { Card } from '../../../shared/ui/Card';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { ErrorState } from '../../../shared/ui/ErrorState';
-import { Header } from '../../../shared/ui/Header';
 import { LoadingState } from '../../../shared/ui/LoadingState';
-import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScrollView } from '../../../shared/ui/ScreenScrollView';
-import { useAppSelector } from '../../../store/hooks';
-import { LibraryGate } from '../../library/LibraryGate';
+import { LibraryScreenLayout } from '../../library/LibraryScreenLayout';
 import { JobProgressView } from '../components/JobProgressView';
 import { hasChanges } from '../components/RestoreChanges';
 import { RestorePlanView } from '../components/RestorePlanView';
@@ -22,29 +18,16 @@ import { useRestore } from '../hooks/useRestore';
 /** Failures that the same file can get past once the user has freed some space. */
 const RETRYABLE_REASONS = ['no_space', 'interrupted', 'unknown'];
 
-function RestoreLayout({ footer, children }: { footer?: ReactNode; children: ReactNode }) {
-  const { t } = useTranslation('backup');
-  const navigation = useNavigation();
-  const isLibraryLoaded = useAppSelector(state => state.library.loadStatus === 'loaded');
-  return (
-    <Screen
-      header={<Header title={t('rows.restore')} onBack={() => navigation.goBack()} />}
-      footer={isLibraryLoaded && footer}
-    >
-      <LibraryGate>{children}</LibraryGate>
-    </Screen>
-  );
-}
-
 export function RestoreScreen() {
   const { t } = useTranslation(['backup', 'common']);
   const navigation = useNavigation();
   const { jobState, plan, result, chooseFile, startRestore } = useRestore();
+  const title = t('rows.restore');
   const chooseAnotherButton = <Button label={t('restore.chooseAnother')} onPress={chooseFile} />;
 
   if (jobState.status === 'running') {
     return (
-      <RestoreLayout>
+      <LibraryScreenLayout title={title}>
         {jobState.progress || plan ? (
           <ScreenScrollView>
             <EmptyState
@@ -61,7 +44,7 @@ export function RestoreScreen() {
           <LoadingState message={t('restore.opening')} />
         )}
         {plan && <StopRestoreSheet />}
-      </RestoreLayout>
+      </LibraryScreenLayout>
     );
   }
 
@@ -77,15 +60,16 @@ export function RestoreScreen() {
       chooseAnotherButton
     );
     return (
-      <RestoreLayout footer={footer}>
+      <LibraryScreenLayout title={title} footer={footer}>
         <ErrorState title={t(`error.${reason}.title`)} message={t(`error.${reason}.message`)} />
-      </RestoreLayout>
+      </LibraryScreenLayout>
     );
   }
 
   if (!plan) {
     return (
-      <RestoreLayout
+      <LibraryScreenLayout
+        title={title}
         footer={
           <Button icon="folder-open-outline" label={t('restore.choose')} onPress={chooseFile} />
         }
@@ -95,34 +79,30 @@ export function RestoreScreen() {
           title={t('restore.introTitle')}
           message={t('restore.introMessage')}
         />
-      </RestoreLayout>
+      </LibraryScreenLayout>
     );
   }
 
   if (result) {
     const showCuttings = () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     return (
-      <RestoreLayout footer={<Button label={t('restore.showCuttings')} onPress={showCuttings} />}>
+      <LibraryScreenLayout
+        title={title}
+        footer={<Button label={t('restore.showCuttings')} onPress={showCuttings} />}
+      >
         <RestoreResultView result={result} onRetry={() => startRestore(plan)} />
-      </RestoreLayout>
+      </LibraryScreenLayout>
     );
   }
 
   const footer = hasChanges(plan.summary) ? (
-    <>
-      <Button
-        icon="backup-restore"
-        label={t('restore.confirm')}
-        onPress={() => startRestore(plan)}
-      />
-      <Button variant="text" label={t('restore.chooseAnother')} onPress={chooseFile} />
-    </>
+    <Button icon="backup-restore" label={t('restore.confirm')} onPress={() => startRestore(plan)} />
   ) : (
     chooseAnotherButton
   );
   return (
-    <RestoreLayout footer={footer}>
-      <RestorePlanView plan={plan} />
-    </RestoreLayout>
+    <LibraryScreenLayout title={title} footer={footer}>
+      <RestorePlanView plan={plan} onChooseFile={chooseFile} />
+    </LibraryScreenLayout>
   );
 }

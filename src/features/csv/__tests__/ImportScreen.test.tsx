@@ -30,6 +30,14 @@ it('imports with the date order that the user chooses', async () => {
   expect(getCuttings(app)).toMatchObject([{ startDate: '2025-03-04' }]);
 });
 
+it('imports a date whose two-digit year comes first', async () => {
+  await chooseFile('Plant,Started\nPothos,25/03/24');
+  await press('Mar 24, 2025', 'radio');
+  await press('Import 1 cutting');
+  await screen.findByText('1 cutting added');
+  expect(getCuttings(app)).toMatchObject([{ startDate: '2025-03-24' }]);
+});
+
 it('imports with a column that the user matches by hand', async () => {
   await chooseFile('Wat,Started\nPothos,2025-03-04');
   await press('Parent plant, Choose a column');
@@ -56,6 +64,14 @@ it('offers the waiting rows once the app is unlocked', async () => {
 it('says how to save a file that is not UTF-8', async () => {
   await chooseFile(Buffer.from('Plant,Started\nGrünlilie,2025-03-04', 'latin1'));
   expect(await screen.findByText(/choose Save As, then CSV UTF-8/)).toBeOnTheScreen();
+});
+
+it('reports a failed write once', async () => {
+  await chooseFile('Plant,Started\nPothos,2025-03-04');
+  app.services.storage.writeFaults.error = new Error('ENOSPC');
+  await press('Import 1 cutting');
+  await screen.findByText('The import stopped');
+  expect(app.store.getState().feedback.notice).toBeNull();
 });
 
 it('finishes on retry after a failed write', async () => {

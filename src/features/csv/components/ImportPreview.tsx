@@ -21,12 +21,12 @@ import type { PickedSheet } from '../../../store/csv/readSheet';
 import { selectPreferences } from '../../../store/documents/documentThunks';
 import { upgradeSheetOpened } from '../../../store/feedback/feedbackSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { LibraryScreenLayout } from '../../library/LibraryScreenLayout';
 import { useImportPlan } from '../hooks/useImportPlan';
 import type { SheetPreview } from '../hooks/useSheetPreview';
 import { ColumnMatcher } from './ColumnMatcher';
 import { DateOrderQuestion } from './DateOrderQuestion';
 import { FileSummary } from './FileSummary';
-import { ImportLayout } from './ImportLayout';
 import { ImportOptionRows } from './ImportOptionRows';
 import { PreviewRow } from './PreviewRow';
 
@@ -110,7 +110,7 @@ export function ImportPreview({
   );
 
   return (
-    <ImportLayout footer={footer}>
+    <LibraryScreenLayout title={t('import.title')} footer={footer}>
       <FlashList
         data={items}
         keyExtractor={({ status, row }) => (row ? String(row.rowNumber) : status)}
@@ -129,7 +129,7 @@ export function ImportPreview({
         contentContainerStyle={listPadding}
         maintainVisibleContentPosition={{ disabled: true }}
       />
-    </ImportLayout>
+    </LibraryScreenLayout>
   );
 }
 

@@ -8,8 +8,8 @@ import { Banner } from '../../../shared/ui/Banner';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { ScreenScrollView } from '../../../shared/ui/ScreenScrollView';
+import { LibraryScreenLayout } from '../../library/LibraryScreenLayout';
 import { useImportPlan } from '../hooks/useImportPlan';
-import { ImportLayout } from './ImportLayout';
 
 interface ImportResultProps {
   addedCount: number;
@@ -28,7 +28,10 @@ export function ImportResult({ addedCount, rows, options, onReview }: ImportResu
   useAnnouncement(title);
 
   return (
-    <ImportLayout footer={<Button label={t('import.showCuttings')} onPress={showCuttings} />}>
+    <LibraryScreenLayout
+      title={t('import.title')}
+      footer={<Button label={t('import.showCuttings')} onPress={showCuttings} />}
+    >
       <ScreenScrollView>
         <EmptyState
           isInline
@@ -51,6 +54,6 @@ export function ImportResult({ addedCount, rows, options, onReview }: ImportResu
           />
         )}
       </ScreenScrollView>
-    </ImportLayout>
+    </LibraryScreenLayout>
   );
 }

@@ -5,6 +5,7 @@ import type { ParsedRow } from '../../../domain/csv/parseRow';
 import { importRows } from '../../../store/csv/importRows';
 import { pickSheet, type PickedSheet } from '../../../store/csv/readSheet';
 import { logDiagnostic } from '../../../store/documents/logDiagnostic';
+import { noticeDismissed } from '../../../store/feedback/feedbackSlice';
 import { useAppDispatch } from '../../../store/hooks';
 
 export type ImportStep =
@@ -65,6 +66,8 @@ export function useImport() {
     if (result.isComplete) {
       setStep({ name: 'done', addedCount, rows, options });
     } else if (!signal.aborted) {
+      // The screen explains the failure, so the save's own notice would repeat it.
+      dispatch(noticeDismissed());
       setStep({ name: 'saveError', retry: () => void startImport(rows, options, addedCount) });
     }
   }
