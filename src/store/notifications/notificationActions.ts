@@ -4,6 +4,7 @@ import { logDiagnostic } from '../documents/logDiagnostic';
 import { endExpiredPause } from '../reminders/holidayThunks';
 import { completeTask, snoozeReminder } from '../reminders/reminderThunks';
 import type { AppThunk } from '../types';
+import { waitForState } from '../waitForState';
 import { notificationTapped } from './notificationsSlice';
 
 /** Must never change: every device and version derives the same event ids from it. */
@@ -12,23 +13,6 @@ const SNOOZE_DAY_COUNT = 1;
 
 function getCompletionEventId({ reminderId, dueDate }: NotificationTarget): string {
   return createNameBasedUuid(`${reminderId}/${dueDate}`, COMPLETION_ID_NAMESPACE);
-}
-
-/** Stays pending after a failed load, so that a successful retry still applies the action. */
-function waitUntilLibraryIsOpen(): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, { subscribe }) => {
-    if (getState().library.isOpen) {
-      return;
-    }
-    await new Promise<void>(resolve => {
-      const unsubscribe = subscribe(() => {
-        if (getState().library.isOpen) {
-          unsubscribe();
-          resolve();
-        }
-      });
-    });
-  };
 }
 
 /** Resolves once the action is stored. A repeated or stale Done or Snooze changes nothing. */
@@ -40,7 +24,8 @@ export function applyNotificationAction({
     if (type === 'open') {
       dispatch(notificationTapped({ cuttingId: target?.cuttingId ?? null }));
     }
-    await dispatch(waitUntilLibraryIsOpen());
+    // Stays pending after a failed load, so that a successful retry still applies the action.
+    await dispatch(waitForState(state => state.library.isOpen));
     // A notification for the end of a pause carries the due date that ending the pause stores.
     await dispatch(endExpiredPause());
     if (!target) {

@@ -1,5 +1,6 @@
 import { i18n } from '../../i18n/i18n';
 import { combineUnsubscribes, type Unsubscribe } from '../../services/Unsubscribe';
+import { BackgroundJob } from '../BackgroundJob';
 import { selectToday } from '../clock/clockSlice';
 import { selectPreferences } from '../documents/documentThunks';
 import { selectActiveAggregates } from '../library/librarySelectors';
@@ -24,24 +25,8 @@ const PLAN_INPUT_SELECTORS: ((state: RootState) => unknown)[] = [
 export function watchNotifications(): AppThunk<Unsubscribe> {
   return (dispatch, _getState, { services: { clock, device, notifier } }) => {
     const reconcile = dispatch(createReconciler());
-    let timer: ReturnType<typeof setTimeout> | null = null;
-
-    /** A running timer is not restarted, so continuous changes cannot postpone the pass. */
-    function scheduleReconcile(): void {
-      if (timer === null) {
-        timer = setTimeout(() => {
-          timer = null;
-          void reconcile();
-        }, RECONCILE_DELAY_MS);
-      }
-    }
-
-    function stopReconciling(): void {
-      i18n.off('languageChanged', scheduleReconcile);
-      if (timer !== null) {
-        clearTimeout(timer);
-      }
-    }
+    const job = new BackgroundJob(() => reconcile().then(() => null), RECONCILE_DELAY_MS);
+    const scheduleReconcile = () => job.requestRun();
 
     i18n.on('languageChanged', scheduleReconcile);
     return combineUnsubscribes([
@@ -53,7 +38,8 @@ export function watchNotifications(): AppThunk<Unsubscribe> {
       clock.subscribeToChanges(scheduleReconcile),
       device.subscribeToResume(scheduleReconcile),
       dispatch(watchFirstReminder()),
-      stopReconciling,
+      () => i18n.off('languageChanged', scheduleReconcile),
+      () => job.stop(),
     ]);
   };
 }

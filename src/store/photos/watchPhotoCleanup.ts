@@ -2,11 +2,11 @@ import type { StoredAggregate } from '../../domain/aggregate';
 import { memoizeByReference } from '../../domain/memoizeByReference';
 import { isLive, type Photo } from '../../domain/records';
 import { combineUnsubscribes, type Unsubscribe } from '../../services/Unsubscribe';
+import { BackgroundJob } from '../BackgroundJob';
 import { logDiagnostic } from '../documents/logDiagnostic';
 import { selectStoredAggregates } from '../library/librarySelectors';
 import type { AppThunk, RootState } from '../types';
 import { watchSelector } from '../watchSelector';
-import { BackgroundJob } from './BackgroundJob';
 import {
   getNextRemovalDelay,
   getRemovalDelay,

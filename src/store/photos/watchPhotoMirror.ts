@@ -1,8 +1,8 @@
 import { combineUnsubscribes, type Unsubscribe } from '../../services/Unsubscribe';
+import { BackgroundJob } from '../BackgroundJob';
 import { logDiagnostic } from '../documents/logDiagnostic';
 import type { AppThunk, RootState } from '../types';
 import { watchSelector } from '../watchSelector';
-import { BackgroundJob } from './BackgroundJob';
 import { selectUndoableChanges } from './deletedPhotos';
 import { mirrorPhotos } from './mirrorPhotos';
 import { getActiveMirror } from './photoFileThunks';

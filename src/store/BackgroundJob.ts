@@ -8,15 +8,17 @@ export class BackgroundJob {
   private isRunRequested = false;
   private isStopped = false;
 
-  /** `runJob` must not reject. */
-  constructor(private readonly runJob: RunJob) {}
+  /** `runJob` must not reject. Requests within `requestDelayMs` of the first share one run. */
+  constructor(
+    private readonly runJob: RunJob,
+    private readonly requestDelayMs = 0,
+  ) {}
 
   requestRun(): void {
-    if (this.isRunning) {
-      this.isRunRequested = true;
-    } else {
-      this.scheduleRun(0);
+    if (!this.isRunning && !this.isRunRequested) {
+      this.scheduleRun(this.requestDelayMs);
     }
+    this.isRunRequested = true;
   }
 
   stop(): void {
@@ -34,9 +36,9 @@ export class BackgroundJob {
   private async executeRun(): Promise<void> {
     this.isRunning = true;
     this.isRunRequested = false;
-    const requestedDelayMs = await this.runJob();
+    const nextRunDelayMs = await this.runJob();
     this.isRunning = false;
-    const delayMs = this.isRunRequested ? 0 : requestedDelayMs;
+    const delayMs = this.isRunRequested ? this.requestDelayMs : nextRunDelayMs;
     if (delayMs !== null) {
       this.scheduleRun(delayMs);
     }
