@@ -15,6 +15,10 @@ export function getTaskNotificationId({ reminder, dueDate }: Task): string {
   return `task/${reminder.id}/${dueDate}T${reminder.timeOfDay}`;
 }
 
+export function getOverdueSummaryId(date: CalendarDate): string {
+  return `overdue/${date}`;
+}
+
 function planDueNotifications(tasks: readonly Task[]): PlannedNotification[] {
   const tasksByInstant = groupTasks(tasks, task =>
     toInstant(task.dueDate, task.reminder.timeOfDay),
@@ -34,7 +38,7 @@ function planOverdueSummaries(tasks: readonly Task[], timeOfDay: TimeOfDay): Pla
   );
   return [...summaryDates].map(date => ({
     type: 'overdue_summary',
-    id: `overdue/${date}`,
+    id: getOverdueSummaryId(date),
     at: toInstant(date, timeOfDay),
     tasks: tasks.filter(task => task.dueDate < date),
   }));

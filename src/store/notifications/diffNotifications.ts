@@ -1,6 +1,10 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { toCalendarDate } from '../../domain/calendar';
-import { getTaskNotificationId, MAX_PENDING_COUNT } from '../../domain/notificationPlan';
+import {
+  getOverdueSummaryId,
+  getTaskNotificationId,
+  MAX_PENDING_COUNT,
+} from '../../domain/notificationPlan';
 import type { Task } from '../../domain/tasks';
 import type { LocalNotification } from '../../services/Notifier';
 
@@ -26,10 +30,14 @@ export function diffNotifications(snapshot: NotificationSnapshot) {
   const { now, tasks, planned, pending, delivered, shouldRescheduleAll } = snapshot;
   const taskNotificationIds = new Set(tasks.map(getTaskNotificationId));
 
-  /** A summary is relevant while any task that was due by its date is still open. */
+  /** A summary is relevant while any task that was due, or overdue, on its date is still open. */
   function isRelevant({ id, at, target }: LocalNotification): boolean {
+    if (target) {
+      return taskNotificationIds.has(id);
+    }
     const date = toCalendarDate(at);
-    return target ? taskNotificationIds.has(id) : tasks.some(task => task.dueDate <= date);
+    const isOverdueSummary = id === getOverdueSummaryId(date);
+    return tasks.some(({ dueDate }) => (isOverdueSummary ? dueDate < date : dueDate <= date));
   }
 
   const delayed = pending.filter(

@@ -208,6 +208,20 @@ describe('past notifications', () => {
     expect(notifier.deliveredById.size).toBe(0);
   });
 
+  it('lose the overdue summary when only a task of today is left', async () => {
+    const { app, cuttingId, notifier } = await launchReconciled();
+    await addReminder(app, cuttingId, { kind: 'root_check', intervalDays: 6 });
+    await runReconciler();
+    advanceClockTo(app, '2027-03-07 10:00');
+
+    await app.store.dispatch(logEvent(cuttingId, { type: 'water_change' }));
+    await runReconciler();
+
+    expect([...notifier.deliveredById.values()].map(describeNotification)).toEqual([
+      '2027-03-07 09:00 Root check: Pothos',
+    ]);
+  });
+
   it('stay pending while the system delivers them late', async () => {
     const { app } = await launchReconciled();
 
