@@ -8,11 +8,16 @@ export function createPickedPhoto(takenAt: number | null = null): PickedPhoto {
 
 export class FakePhotoPicker implements PhotoPicker {
   readonly faults = new FaultInjector();
+  readonly discardedPhotos: PickedPhoto[] = [];
   /** While it is null, each call picks one new undated photo. */
   result: PickResult | null = null;
 
   async pickPhotos(): Promise<PickResult> {
     await this.faults.applyFaults();
     return this.result ?? { status: 'picked', photos: [createPickedPhoto()] };
+  }
+
+  async discardPhoto(photo: PickedPhoto): Promise<void> {
+    this.discardedPhotos.push(photo);
   }
 }

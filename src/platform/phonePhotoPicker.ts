@@ -1,3 +1,4 @@
+import { unlink } from '@dr.pogodin/react-native-fs';
 import { parseISO } from 'date-fns/parseISO';
 import {
   launchCamera,
@@ -48,7 +49,10 @@ export const phonePhotoPicker: PhotoPicker = {
     }
     // On iOS the library opens a black camera instead of reporting a denied permission.
     return (await requestCameraAuthorization())
-      ? toPickResult(await launchCamera({ mediaType: 'photo' }))
+      ? toPickResult(await launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' }))
       : { status: 'permission_denied' };
   },
+
+  // `uri` is the library's own copy, which the system eventually clears if this removal fails.
+  discardPhoto: ({ uri }) => unlink(uri).catch(() => {}),
 };

@@ -14,4 +14,6 @@ export type PickResult =
 export interface PhotoPicker {
   /** Opens the system camera or photo library. Rejects on a failure that has no `status`. */
   pickPhotos(source: PhotoSource): Promise<PickResult>;
+  /** Removes the temporary file of `photo`. Never rejects. */
+  discardPhoto(photo: PickedPhoto): Promise<void>;
 }

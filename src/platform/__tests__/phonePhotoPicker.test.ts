@@ -1,7 +1,9 @@
+import { unlink } from '@dr.pogodin/react-native-fs';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { phonePhotoPicker } from '../phonePhotoPicker';
 import NativeCameraIOS from '../specs/NativeCameraIOS';
 
+jest.mock('@dr.pogodin/react-native-fs', () => ({ unlink: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
@@ -25,7 +27,10 @@ it('takes a photo without the option that asks for the library permission', asyn
     status: 'picked',
     photos: [{ uri, takenAt: null }],
   });
-  expect(launchCamera).toHaveBeenCalledWith({ mediaType: 'photo' });
+  expect(launchCamera).toHaveBeenCalledWith({
+    mediaType: 'photo',
+    presentationStyle: 'fullScreen',
+  });
 });
 
 it('does not open the camera when its authorization is denied', async () => {
@@ -75,4 +80,15 @@ it('rejects with the message of any other error', async () => {
 it('rejects when no asset has a file', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [{}] });
   await expect(phonePhotoPicker.pickPhotos('library')).rejects.toThrow('returned no file');
+});
+
+it('removes the file of a discarded photo', async () => {
+  jest.mocked(unlink).mockResolvedValue();
+  await phonePhotoPicker.discardPhoto({ uri, takenAt: null });
+  expect(unlink).toHaveBeenCalledWith(uri);
+});
+
+it('resolves when the file of a discarded photo is already gone', async () => {
+  jest.mocked(unlink).mockRejectedValue(new Error('ENOENT'));
+  await expect(phonePhotoPicker.discardPhoto({ uri, takenAt: null })).resolves.toBeUndefined();
 });

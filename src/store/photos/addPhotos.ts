@@ -68,7 +68,7 @@ export function addPhotos(
   cuttingId: string,
   pickedPhotos: readonly PickedPhoto[],
 ): AppThunk<Promise<void>> {
-  return async dispatch => {
+  return async (dispatch, _getState, { services: { photoPicker } }) => {
     if (pickedPhotos.length === 0) {
       return;
     }
@@ -78,6 +78,8 @@ export function addPhotos(
       results.push(
         await dispatch(holdPhotoFiles(() => dispatch(addPickedPhoto(cuttingId, pickedPhoto)))),
       );
+      // The picker's copy is full-size and still has its GPS position.
+      await photoPicker.discardPhoto(pickedPhoto);
       dispatch(photoProcessed(cuttingId));
     }
     await dispatch(reportResults(cuttingId, results));

@@ -1,5 +1,10 @@
 import { STAGES } from '../../../../src/domain/records';
-import type { PhotoPicker, PhotoSource, PickResult } from '../../../../src/services/PhotoPicker';
+import type {
+  PhotoPicker,
+  PhotoSource,
+  PickedPhoto,
+  PickResult,
+} from '../../../../src/services/PhotoPicker';
 import { createSceneUrl } from './samplePhotos';
 
 function chooseImageFiles(): Promise<File[]> {
@@ -36,5 +41,9 @@ export class PreviewPhotoPicker implements PhotoPicker {
       takenAt: file.lastModified,
     }));
     return photos.length > 0 ? { status: 'picked', photos } : { status: 'cancelled' };
+  }
+
+  async discardPhoto({ uri }: PickedPhoto): Promise<void> {
+    URL.revokeObjectURL(uri);
   }
 }

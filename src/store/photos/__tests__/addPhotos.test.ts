@@ -95,6 +95,12 @@ describe('addPhotos', () => {
     expect(getNotice()).toMatchObject({ tone: 'error', message: expect.stringMatching(/space/) });
   });
 
+  it('discards the picker’s copy of the photo', async () => {
+    const pickedPhoto = createPickedPhoto();
+    await app.store.dispatch(addPhotos(cuttingId, [pickedPhoto]));
+    expect(app.services.photoPicker.discardedPhotos).toEqual([pickedPhoto]);
+  });
+
   it('leaves no file when the record cannot be stored', async () => {
     app.services.storage.writeFaults.error = new Error('ENOSPC');
     await app.store.dispatch(addPhotos(cuttingId, [createPickedPhoto()]));
@@ -133,6 +139,17 @@ describe('the start date offer', () => {
 });
 
 describe('pickPhotos', () => {
+  it('leaves storage unchanged while the camera is open, where Android may kill the app', async () => {
+    const aggregate = getAggregate(app, cuttingId);
+    app.services.photoPicker.faults.pauseCalls();
+    void app.store.dispatch(pickPhotos('camera'));
+
+    app = await relaunchApp(app);
+
+    expect(getAggregate(app, cuttingId)).toEqual(aggregate);
+    expect(await app.services.mediaStore.listPhotoIds()).toEqual([]);
+  });
+
   it('dates an undated photo at the moment it is picked', async () => {
     const photos = await app.store.dispatch(pickPhotos('camera'));
     expect(photos).toMatchObject([{ takenAt: app.services.clock.getNow() }]);
