@@ -62,7 +62,11 @@ for (const tabName of ['Home', 'Tasks']) {
   });
 }
 
-test('has calendar days of at least 44 points', async ({ page, openApp }) => {
+test('has calendar days of at least 44 points on the narrowest phone', async ({
+  page,
+  openApp,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await openApp(DEMO_PARAMETERS);
   await page.getByRole('tab', { name: 'Tasks' }).click();
   await page.getByRole('button', { name: 'Show calendar' }).click();

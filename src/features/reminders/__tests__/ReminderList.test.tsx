@@ -1,6 +1,12 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
 import { addCutting, getReminder } from '../../../../dev/testing/cuttings';
+import {
+  pressButton,
+  pressControl,
+  pressRadio,
+  pressTab,
+} from '../../../../dev/testing/interactions';
 import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { advanceClockTo } from '../../../../dev/testing/notifications';
 import { getLiveEvents, launchWithReminder } from '../../../../dev/testing/reminders';
@@ -10,14 +16,10 @@ import { getNextDue } from '../../../domain/reminderSchedule';
 
 const DENIED_MESSAGE = /^Notifications are off for Snipling/;
 
-async function press(role: string, name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function openReminders(app: TestApp): Promise<void> {
   renderApp(app);
-  await press('button', /^Pothos/);
-  await press('tab', 'Reminders');
+  await pressButton(/^Pothos/);
+  await pressTab('Reminders');
 }
 
 async function addReminderWithDeniedPermission() {
@@ -26,8 +28,8 @@ async function addReminderWithDeniedPermission() {
   const app = await launchApp(services);
   const cuttingId = await addCutting(app, { reminderTime: null });
   await openReminders(app);
-  await press('button', 'Add reminder');
-  await press('button', 'Save');
+  await pressButton('Add reminder');
+  await pressButton('Save');
   await screen.findByText(DENIED_MESSAGE);
   return { app, cuttingId };
 }
@@ -37,7 +39,7 @@ it('acceptance check 7: Done logs a water change and is next due 5 days later', 
   advanceClockTo(app, '2027-03-06 11:30');
   await openReminders(app);
 
-  await press('button', /^Done/);
+  await pressButton(/^Done/);
 
   expect(await screen.findByText('In 5 days')).toBeOnTheScreen();
   expect(getLiveEvents(app, cuttingId)).toMatchObject([{ type: 'water_change' }]);
@@ -49,7 +51,7 @@ it('acceptance check 12: with permission denied, a reminder saves and shows a ba
   expect(getReminder(app, cuttingId, 'water_change').nextDueDate).toBe('2027-03-06');
 
   advanceClockTo(app, '2027-03-06 09:00');
-  await press('button', 'Back');
+  await pressButton('Back');
 
   expect(await screen.findByRole('tab', { name: 'Tasks' })).toHaveAccessibilityValue({
     text: '1 due',
@@ -60,7 +62,7 @@ it('links the banner to the system settings, and clears it on return', async () 
   const { app } = await addReminderWithDeniedPermission();
   const { device, notifier } = app.services;
 
-  await press('button', 'Open settings');
+  await pressButton('Open settings');
   expect(device.systemSettingsOpenCount).toBe(1);
   notifier.permission = 'granted';
   device.emitResume();
@@ -72,8 +74,8 @@ describe('the form', () => {
   async function fillCustomReminder(title: string) {
     const fixture = await launchWithReminder();
     await openReminders(fixture.app);
-    await press('button', 'Add reminder');
-    await press('radio', 'Custom task');
+    await pressButton('Add reminder');
+    await pressRadio('Custom task');
     fireEvent.changeText(await screen.findByLabelText('Title'), title);
     return fixture;
   }
@@ -81,7 +83,7 @@ describe('the form', () => {
   it('adds a custom reminder', async () => {
     const { app, cuttingId } = await fillCustomReminder(' Mist ');
 
-    await press('button', 'Save');
+    await pressButton('Save');
 
     await screen.findByRole('button', { name: 'Edit: Mist' });
     expect(getReminder(app, cuttingId, 'custom')).toMatchObject({ title: 'Mist', intervalDays: 7 });
@@ -91,7 +93,7 @@ describe('the form', () => {
     await fillCustomReminder('a'.repeat(41));
     fireEvent.changeText(screen.getByLabelText('Interval in days'), '61');
 
-    await press('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Use 40 characters or fewer.')).toBeOnTheScreen();
     expect(screen.getByText('Choose from 1 to 60 days.')).toBeOnTheScreen();
@@ -101,7 +103,7 @@ describe('the form', () => {
     const { app } = await fillCustomReminder('Mist');
     app.services.storage.writeFaults.error = new Error('Disk full');
 
-    await press('button', 'Save');
+    await pressButton('Save');
 
     await screen.findByText(/^That wasn’t saved/, { includeHiddenElements: true });
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Mist');
@@ -110,8 +112,8 @@ describe('the form', () => {
   it('asks before discarding typed text', async () => {
     await fillCustomReminder('Mist');
 
-    await press('button', 'Close');
-    await press('button', 'Keep editing');
+    await pressButton('Close');
+    await pressButton('Keep editing');
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Mist');
   });
@@ -120,7 +122,7 @@ describe('the form', () => {
 it('pauses a reminder', async () => {
   await openReminders((await launchWithReminder()).app);
 
-  await press('button', 'Pause: Water change');
+  await pressButton('Pause: Water change');
 
   expect(await screen.findByRole('button', { name: 'Resume: Water change' })).toBeOnTheScreen();
 });
@@ -128,10 +130,10 @@ it('pauses a reminder', async () => {
 it('deletes a reminder, with Undo', async () => {
   await openReminders((await launchWithReminder()).app);
 
-  await press('button', 'Edit: Water change');
-  await press('button', 'Delete reminder');
+  await pressButton('Edit: Water change');
+  await pressButton('Delete reminder');
   await screen.findByText('No reminders');
-  await press('button', 'Undo');
+  await pressButton('Undo');
 
   expect(await screen.findByRole('button', { name: 'Edit: Water change' })).toBeOnTheScreen();
 });
@@ -139,10 +141,10 @@ it('deletes a reminder, with Undo', async () => {
 describe('Settings', () => {
   it('shows a denied permission and links to the system settings', async () => {
     const { app } = await addReminderWithDeniedPermission();
-    await press('button', 'Back');
-    await press('tab', 'Settings');
+    await pressButton('Back');
+    await pressTab('Settings');
 
-    await press('button', 'Notifications, Blocked');
+    await pressButton('Notifications, Blocked');
 
     expect(app.services.device.systemSettingsOpenCount).toBe(1);
   });
@@ -151,10 +153,10 @@ describe('Settings', () => {
     const { app } = await launchWithReminder();
     const { pendingById } = app.services.notifier;
     renderApp(app);
-    await press('tab', 'Settings');
+    await pressTab('Settings');
     await waitFor(() => expect(pendingById.size).toBe(4));
 
-    await press('switch', 'Remind me on this device');
+    await pressControl('switch', 'Remind me on this device');
 
     await waitFor(() => expect(pendingById.size).toBe(0));
   });

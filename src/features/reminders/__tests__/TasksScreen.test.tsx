@@ -1,13 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addCutting } from '../../../../dev/testing/cuttings';
+import { pressButton, pressRadio, pressTab } from '../../../../dev/testing/interactions';
 import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { advanceClockTo } from '../../../../dev/testing/notifications';
 import { addReminder, getLiveEvents } from '../../../../dev/testing/reminders';
 import { renderApp } from '../../../../dev/testing/renderApp';
-
-async function press(role: string, name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 function getListedPlants(): unknown[] {
   return screen.queryAllByText(/^(Pothos|Hoya|Basil)$/).map((text): unknown => text.children[0]);
@@ -15,7 +12,7 @@ function getListedPlants(): unknown[] {
 
 async function openTasks(app: TestApp): Promise<void> {
   renderApp(app);
-  await press('tab', 'Tasks');
+  await pressTab('Tasks');
   await screen.findByRole('heading', { name: 'Tasks' });
 }
 
@@ -48,7 +45,7 @@ it.each([
 ])('lists only the matching tasks under %s', async (viewName, expectedPlants) => {
   await openTasksWithCuttings();
 
-  await press('tab', viewName);
+  await pressTab(viewName);
 
   await waitFor(() => expect(getListedPlants()).toEqual(expectedPlants));
 });
@@ -56,7 +53,7 @@ it.each([
 it('keeps a completed row at its index', async () => {
   await openTasksWithCuttings();
 
-  await press('button', 'Done: Water change, Pothos · Kitchen');
+  await pressButton('Done: Water change, Pothos · Kitchen');
 
   expect(await screen.findByText('Done today')).toBeOnTheScreen();
   expect(getListedPlants()).toEqual(['Pothos', 'Hoya', 'Basil']);
@@ -65,7 +62,7 @@ it('keeps a completed row at its index', async () => {
 it('completes an upcoming task with one tap', async () => {
   const { getEventCounts } = await openTasksWithCuttings();
 
-  await press('button', 'Mark done early: Water change, Basil');
+  await pressButton('Mark done early: Water change, Basil');
 
   await waitFor(() => expect(getEventCounts()).toEqual([0, 0, 1]));
 });
@@ -73,9 +70,9 @@ it('completes an upcoming task with one tap', async () => {
 it('completes the due tasks with one button and reverts them with one Undo', async () => {
   const { getEventCounts } = await openTasksWithCuttings();
 
-  await press('button', 'Mark these 2 done');
+  await pressButton('Mark these 2 done');
   await waitFor(() => expect(getEventCounts()).toEqual([1, 1, 0]));
-  await press('button', 'Undo');
+  await pressButton('Undo');
 
   expect(await screen.findByRole('button', { name: 'Mark these 2 done' })).toBeOnTheScreen();
   expect(getEventCounts()).toEqual([0, 0, 0]);
@@ -86,19 +83,19 @@ it.each([
   [/^Task type/, 'Root check', [0, 1, 0]],
 ])('completes only the tasks that match the filter %s', async (chip, option, expectedCounts) => {
   const { getEventCounts } = await openTasksWithCuttings();
-  await press('button', chip);
-  await press('radio', option);
+  await pressButton(chip);
+  await pressRadio(option);
 
-  await press('button', 'Mark it done');
+  await pressButton('Mark it done');
 
   await waitFor(() => expect(getEventCounts()).toEqual(expectedCounts));
 });
 
 it('lists the recurrences of a calendar day without Done', async () => {
   await openTasksWithCuttings();
-  await press('button', 'Show calendar');
+  await pressButton('Show calendar');
 
-  await press('button', 'Thursday, March 11, 2027 · 1 root check');
+  await pressButton('Thursday, March 11, 2027 · 1 root check');
 
   await waitFor(() => expect(getListedPlants()).toEqual(['Hoya']));
   expect(screen.queryByRole('button', { name: /done/i })).toBeNull();
@@ -107,7 +104,7 @@ it('lists the recurrences of a calendar day without Done', async () => {
 it("starts the calendar's week on the phone's first weekday", async () => {
   await openTasksWithCuttings();
 
-  await press('button', 'Show calendar');
+  await pressButton('Show calendar');
 
   const weekdays = await screen.findAllByText(/^(Sun|Mon)$/, { includeHiddenElements: true });
   expect(weekdays[0]).toHaveTextContent('Mon');
@@ -115,21 +112,21 @@ it("starts the calendar's week on the phone's first weekday", async () => {
 
 it('says until when reminders are paused, and resumes them', async () => {
   await openTasksWithCuttings();
-  await press('button', 'Vacation pause');
+  await pressButton('Vacation pause');
 
-  await press('button', 'Pause reminders');
+  await pressButton('Pause reminders');
   expect(await screen.findByText('Reminders are paused until Sat, Mar 13.')).toBeOnTheScreen();
   await waitFor(() => expect(screen.queryByText('Resume on')).toBeNull());
-  await press('button', 'Resume now');
+  await pressButton('Resume now');
 
   expect(await screen.findByRole('button', { name: 'Mark these 2 done' })).toBeOnTheScreen();
 });
 
 it('shares the care list', async () => {
   const { app } = await openTasksWithCuttings();
-  await press('button', 'Vacation pause');
+  await pressButton('Vacation pause');
 
-  await press('button', 'Share care list');
+  await pressButton('Share care list');
 
   await waitFor(() =>
     expect(app.services.sharer.sharedTexts[0]).toContain('Kitchen\n- Water change: Pothos'),

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { DateData, MarkedDates } from 'react-native-calendars/src/types';
+import type { CalendarProps, DateData } from 'react-native-calendars';
 import { createStyles } from '../../../shared/theme/createStyles';
 import { AppPressable } from '../../../shared/ui/AppPressable';
 import { AppText } from '../../../shared/ui/AppText';
@@ -9,10 +9,12 @@ const DOT_SIZE = 6;
 // Seven columns share the width, so the numbers grow less than other text.
 export const CALENDAR_MAX_FONT_SCALE = 1.3;
 
+export type DayMarking = NonNullable<CalendarProps['markedDates']>[string];
+
 /** The props that react-native-calendars passes to a `dayComponent`. */
 interface CalendarDayProps {
   date?: DateData;
-  marking?: MarkedDates[string];
+  marking?: DayMarking;
   onPress?: (date?: DateData) => void;
 }
 

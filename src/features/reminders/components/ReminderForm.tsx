@@ -2,10 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LIMITS, REMINDER_KINDS } from '../../../domain/records';
 import type { ReminderDetails } from '../../../domain/reminderActions';
 import { EVENT_APPEARANCES } from '../../../shared/eventAppearance';
+import { spacing } from '../../../shared/theme/tokens';
 import { Button } from '../../../shared/ui/Button';
 import { ChipRow } from '../../../shared/ui/ChipRow';
 import { Divider } from '../../../shared/ui/Divider';
@@ -20,9 +21,16 @@ interface ReminderFormProps {
   initialDetails: ReminderDetails;
   onDirtyChange: (isDirty: boolean) => void;
   onSubmit: (details: ReminderDetails) => Promise<void>;
+  /** Omit it for a reminder that is not stored yet. */
+  onDelete?: () => void;
 }
 
-export function ReminderForm({ initialDetails, onDirtyChange, onSubmit }: ReminderFormProps) {
+export function ReminderForm({
+  initialDetails,
+  onDirtyChange,
+  onSubmit,
+  onDelete,
+}: ReminderFormProps) {
   const { t } = useTranslation('reminders');
   const { t: tCommon } = useTranslation();
   const { control, handleSubmit, formState } = useForm<ReminderDetails>({
@@ -36,7 +44,7 @@ export function ReminderForm({ initialDetails, onDirtyChange, onSubmit }: Remind
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   return (
-    <>
+    <View style={styles.form}>
       <Controller
         control={control}
         name="kind"
@@ -96,6 +104,18 @@ export function ReminderForm({ initialDetails, onDirtyChange, onSubmit }: Remind
         isLoading={isSubmitting}
         onPress={() => void handleSubmit(onSubmit)()}
       />
-    </>
+      {onDelete && (
+        <Button
+          variant="text"
+          icon="trash-can-outline"
+          label={t('form.delete')}
+          onPress={onDelete}
+        />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});

@@ -7,9 +7,7 @@ import { DEFAULT_REMINDERS, type ReminderTemplate } from '../../../domain/defaul
 import { isLive, type Reminder } from '../../../domain/records';
 import type { ReminderDetails } from '../../../domain/reminderActions';
 import { getTaskName, type Translate } from '../../../i18n/labels';
-import { Button } from '../../../shared/ui/Button';
-import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
-import { Sheet } from '../../../shared/ui/Sheet';
+import { FormSheet } from '../../../shared/ui/FormSheet';
 import { selectPreferences } from '../../../store/documents/documentThunks';
 import { runUndoableAction } from '../../../store/feedback/undoThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -50,8 +48,6 @@ export function ReminderFormSheet({ aggregate, reminder, onClose }: ReminderForm
   const defaultTime = useAppSelector(state => selectPreferences(state).defaultReminderTime);
   const [reminderId] = useState(() => reminder?.id ?? createUuid());
   const [storedDetails] = useState(() => reminder ?? suggestDetails(aggregate, defaultTime));
-  const [isDirty, setIsDirty] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const initialValues = toFormValues(tCommon, storedDetails);
 
   async function saveDetails(values: ReminderDetails): Promise<void> {
@@ -72,36 +68,15 @@ export function ReminderFormSheet({ aggregate, reminder, onClose }: ReminderForm
   }
 
   return (
-    <>
-      <Sheet
-        isOpen
-        title={t(reminder ? 'form.editTitle' : 'form.addTitle')}
-        onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      >
+    <FormSheet title={t(reminder ? 'form.editTitle' : 'form.addTitle')} onClose={onClose}>
+      {onDirtyChange => (
         <ReminderForm
           initialDetails={initialValues}
-          onDirtyChange={setIsDirty}
+          onDirtyChange={onDirtyChange}
           onSubmit={saveDetails}
+          onDelete={reminder && deleteWithUndo}
         />
-        {reminder && (
-          <Button
-            variant="text"
-            icon="trash-can-outline"
-            label={t('form.delete')}
-            onPress={deleteWithUndo}
-          />
-        )}
-      </Sheet>
-      <ConfirmSheet
-        isOpen={isConfirmingDiscard}
-        isDanger
-        title={t('form.discardTitle')}
-        message={t('form.discardMessage')}
-        confirmLabel={t('form.discard')}
-        cancelLabel={t('form.keepEditing')}
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
-    </>
+      )}
+    </FormSheet>
   );
 }

@@ -2,22 +2,21 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-// The package's index also loads its agenda, timeline and list views.
-import Calendar from 'react-native-calendars/src/calendar';
-import type { MarkedDates } from 'react-native-calendars/src/types';
+import { Calendar } from 'react-native-calendars';
 import { toInstant, type CalendarDate } from '../../../domain/calendar';
 import { REMINDER_KINDS } from '../../../domain/records';
 import { getTasksOnDate, listDates, type Task } from '../../../domain/tasks';
 import { joinLabels } from '../../../i18n/labels';
 import { EVENT_APPEARANCES } from '../../../shared/eventAppearance';
 import { useFormatters } from '../../../shared/format/useFormatters';
+import { useLayout } from '../../../shared/hooks/useLayout';
 import { useServices } from '../../../shared/ServicesContext';
 import { createStyles } from '../../../shared/theme/createStyles';
 import { useTheme } from '../../../shared/theme/useTheme';
 import { Card } from '../../../shared/ui/Card';
 import { Chip } from '../../../shared/ui/Chip';
 import { describeTaskCounts } from '../../../store/notifications/notificationText';
-import { CalendarDay } from './CalendarDay';
+import { CalendarDay, type DayMarking } from './CalendarDay';
 import { CalendarHeader } from './CalendarHeader';
 
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
@@ -39,12 +38,13 @@ export function TaskCalendar({ tasks, today, selectedDate, onSelectDate }: TaskC
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { colors } = useTheme();
+  const { isNarrow } = useLayout();
   const styles = useStyles();
   const { firstWeekday } = useServices().device.getLocaleSettings();
   const monthStart = `${selectedDate.slice(0, 7)}-01`;
 
   const markedDates = useMemo(() => {
-    function createMarking(date: CalendarDate): MarkedDates[string] {
+    function createMarking(date: CalendarDate): DayMarking {
       const dayTasks = getTasksOnDate(tasks, date, today);
       const kinds = REMINDER_KINDS.filter(kind =>
         dayTasks.some(task => task.reminder.kind === kind),
@@ -62,7 +62,7 @@ export function TaskCalendar({ tasks, today, selectedDate, onSelectDate }: TaskC
   }, [colors, formatDate, monthStart, tasks, today]);
 
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Card isPadded={false} style={[styles.card, isNarrow && styles.widenedCard]}>
       <CalendarHeader
         monthStart={monthStart}
         today={today}
@@ -96,6 +96,8 @@ export function TaskCalendar({ tasks, today, selectedDate, onSelectDate }: TaskC
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  // Seven days of 44 points do not fit between the list's margins at 320 points.
+  widenedCard: { marginHorizontal: -spacing.md },
   grid: { paddingLeft: 0, paddingRight: 0 },
   legend: {
     flexDirection: 'row',

@@ -32,10 +32,10 @@ export function TasksScreen() {
   const [filter, setFilter] = useState(EMPTY_TASK_FILTER);
   const [pickedDate, setPickedDate] = useState(today);
   const selectedDate = pickedDate < today ? today : pickedDate;
-  const viewKey = JSON.stringify([view, filter, selectedDate]);
+  const viewKey = JSON.stringify([view, filter]);
 
   const filteredTasks = useMemo(() => filterTasks(allTasks, filter), [allTasks, filter]);
-  const { tasks, completedIds, pinTasks } = usePinnedTasks(filteredTasks, viewKey);
+  const { tasks, completedIds, pinTasks } = usePinnedTasks(filteredTasks, viewKey + selectedDate);
   const items = useMemo(
     () =>
       view === 'calendar'
