@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { dragMouse, pinchTouchscreen } from './support/gestures';
 import {
   chooseFromLibrary,
   createDatedJpeg,
@@ -14,8 +15,6 @@ import { expect, reloadApp, test } from './support/test';
 const NOW = '2027-03-18T10:00:00+01:00';
 /** The demo library's Monstera started on February 21 and has no photo. */
 const MONSTERA_DAY_NUMBER = 26;
-const DRAG_STEP_COUNT = 24;
-const DRAG_STEP_DURATION_MS = 10;
 
 /** An APP1 segment with one big-endian TIFF entry: tag 0x0112 (orientation) is 6. */
 const EXIF_ORIENTATION_6 = Buffer.from(
@@ -46,32 +45,6 @@ function inspectStoredPhoto(page: Page) {
     const hasExif = (await blob.text()).includes('Exif');
     return { type: blob.type, width, height, isTopRightRed: red > 200, hasExif };
   });
-}
-
-/**
- * The viewer reads a drag's direction from its initial velocity. The drag therefore accelerates
- * from rest, and its events carry fixed timestamps that a busy machine cannot stretch.
- */
-async function dragMouse(page: Page, start: [number, number], end: [number, number]) {
-  const session = await page.context().newCDPSession(page);
-  const startTimeMs = Date.now();
-
-  async function sendEvent(type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', step: number) {
-    const progress = (step / DRAG_STEP_COUNT) ** 2;
-    await session.send('Input.dispatchMouseEvent', {
-      type,
-      x: start[0] + (end[0] - start[0]) * progress,
-      y: start[1] + (end[1] - start[1]) * progress,
-      button: 'left',
-      timestamp: (startTimeMs + step * DRAG_STEP_DURATION_MS) / 1000,
-    });
-  }
-
-  await sendEvent('mousePressed', 0);
-  for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
-    await sendEvent('mouseMoved', step);
-  }
-  await sendEvent('mouseReleased', DRAG_STEP_COUNT);
 }
 
 test.beforeEach(({ openApp }) => openApp({ sample: 'demo', now: NOW }));
@@ -124,16 +97,46 @@ test('selects the thumbnail of the photo that the timeline is scrolled to', asyn
   await expect(page.getByRole('radio', { name: /Day 4/ })).toBeChecked();
 });
 
-test('swipes to the next photo in the viewer, and drags down to close it', async ({ page }) => {
-  await openPhotos(page, 'Golden pothos');
-  await page.getByRole('button', { name: /^Open photo: Day 1 / }).click();
-  await expect(page.getByTestId('photo-pager').locator('img').first()).toBeAttached();
+test.describe('the viewer', () => {
+  test.use({ hasTouch: true });
 
-  await dragMouse(page, [360, 420], [30, 420]);
-  await expect(page.getByText('2 of 5')).toBeVisible();
+  function getFirstImage(page: Page) {
+    return page.getByTestId('photo-pager').locator('img').first();
+  }
 
-  await dragMouse(page, [195, 300], [195, 600]);
-  await expect(page.getByRole('tab', { name: 'Photos' })).toBeVisible();
+  test.beforeEach(async ({ page }) => {
+    await openPhotos(page, 'Golden pothos');
+    await page.getByRole('button', { name: /^Open photo: Day 1 / }).click();
+    await expect(getFirstImage(page)).toBeAttached();
+  });
+
+  test('swipes to the next photo', async ({ page }) => {
+    await dragMouse(page, [360, 420], [30, 420]);
+    await expect(page.getByText('2 of 5')).toBeVisible();
+  });
+
+  test('swipes to the next photo after one was deleted', async ({ page }) => {
+    await page.getByRole('button', { name: /^Photo options/ }).click();
+    await page.getByRole('button', { name: 'Delete photo' }).click();
+    await expect(page.getByText('1 of 4')).toBeVisible();
+    await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+
+    await dragMouse(page, [360, 420], [30, 420]);
+    await expect(page.getByText('2 of 4')).toBeVisible();
+  });
+
+  test('closes on a drag down', async ({ page }) => {
+    await dragMouse(page, [195, 300], [195, 600]);
+    await expect(page.getByRole('tab', { name: 'Photos' })).toBeVisible();
+  });
+
+  test('zooms on a two-finger pinch', async ({ page }) => {
+    await pinchTouchscreen(page, [195, 420], 60, 300);
+    // The photo is 390 points wide before the pinch.
+    await expect
+      .poll(async () => (await getFirstImage(page).boundingBox())?.width)
+      .toBeGreaterThan(2 * 390);
+  });
 });
 
 test('drags the divider between the compared photos', async ({ page }) => {

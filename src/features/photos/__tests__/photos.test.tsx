@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeImage } from '../../../../dev/fakes/FakeImageResizer';
 import { createPickedPhoto } from '../../../../dev/fakes/FakePhotoPicker';
 import { addCutting, getAggregate } from '../../../../dev/testing/cuttings';
+import { pickValue, pressButton, pressRadio, pressTab } from '../../../../dev/testing/interactions';
 import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { addTestPhoto, getPhotos } from '../../../../dev/testing/photos';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -17,14 +18,10 @@ beforeEach(async () => {
   cuttingId = await addCutting(app, { startDate: '2027-03-01', reminderTime: null });
 });
 
-async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function openPhotos(): Promise<void> {
   renderApp(app);
-  await pressControl(/^Pothos/);
-  await pressControl('Photos', 'tab');
+  await pressButton(/^Pothos/);
+  await pressTab('Photos');
 }
 
 /** Adds photos on days 1, 5 and 12, and logs first roots before the last. */
@@ -46,8 +43,8 @@ describe('adding photos', () => {
     await openPhotos();
     for (const date of ['2027-03-01', '2027-03-05', '2027-03-12']) {
       app.services.clock.setNow(toInstant(date, '12:00'));
-      await pressControl('Add photo');
-      await pressControl('Take photo');
+      await pressButton('Add photo');
+      await pressButton('Take photo');
       await screen.findByText(new RegExp(`Mar ${Number(date.slice(-2))} ·`));
     }
     expect(getCaptions()).toEqual([
@@ -62,8 +59,8 @@ describe('adding photos', () => {
     app.services.photoPicker.result = { status: 'picked', photos };
     const resumeCalls = app.services.imageResizer.faults.pauseCalls();
     await openPhotos();
-    await pressControl('Add photo');
-    await pressControl(/^Choose from library/);
+    await pressButton('Add photo');
+    await pressButton(/^Choose from library/);
     expect(await screen.findByRole('progressbar', { name: 'Adding photo 1 of 2…' })).toBeVisible();
 
     resumeCalls();
@@ -76,8 +73,8 @@ describe('adding photos', () => {
   ])('answers an earlier photo with "%s"', async (buttonName, expectedStartDate) => {
     await addTestPhoto(app, cuttingId, toInstant('2027-02-20', '12:00'));
     renderApp(app);
-    await pressControl(/^Pothos/);
-    await pressControl(buttonName);
+    await pressButton(/^Pothos/);
+    await pressButton(buttonName);
 
     await screen.findByRole('tab', { name: 'Photos' });
     expect(getAggregate(app, cuttingId).cutting.startDate).toBe(expectedStartDate);
@@ -118,8 +115,8 @@ describe('with three photos', () => {
 
   it('marks the photo that is set as the cover', async () => {
     await openPhotos();
-    await pressControl(/^Photo options: Day 5/);
-    await pressControl('Set as cover');
+    await pressButton(/^Photo options: Day 5/);
+    await pressButton('Set as cover');
     await screen.findByText('Cover');
     expect(getAggregate(app, cuttingId).cutting.coverPhotoId).toBe(
       getPhotos(app, cuttingId)[1]?.id,
@@ -128,22 +125,20 @@ describe('with three photos', () => {
 
   it('deletes a photo, and Undo brings it back', async () => {
     await openPhotos();
-    await pressControl(/^Photo options: Day 5/);
-    await pressControl('Delete photo');
+    await pressButton(/^Photo options: Day 5/);
+    await pressButton('Delete photo');
     await waitFor(() => expect(getCaptions()).toHaveLength(2));
 
-    await pressControl('Undo');
+    await pressButton('Undo');
     await waitFor(() => expect(getCaptions()).toHaveLength(3));
   });
 
   it('sorts and captions a photo by its corrected date', async () => {
     await openPhotos();
-    await pressControl(/^Photo options: Day 12/);
-    await pressControl('Change date');
-    await pressControl(/^Date/);
-    fireEvent.changeText(await screen.findByLabelText('Picker value'), '2027-03-03');
-    await pressControl('Confirm picker');
-    await pressControl('Save');
+    await pressButton(/^Photo options: Day 12/);
+    await pressButton('Change date');
+    await pickValue(/^Date/, '2027-03-03');
+    await pressButton('Save');
 
     await screen.findByText('Photo date changed');
     await waitFor(() => expect(getCaptions()[1]).toBe('Day 3 · Mar 3 · Cut'));
@@ -151,9 +146,9 @@ describe('with three photos', () => {
 
   it('opens the viewer at the tapped photo, and pages to the next', async () => {
     await openPhotos();
-    await pressControl(/^Open photo: Day 5/);
+    await pressButton(/^Open photo: Day 5/);
     await screen.findByText('2 of 3');
-    await pressControl('Next photo');
+    await pressButton('Next photo');
 
     await screen.findByText('3 of 3');
     expect(getCaptions()).toEqual(['Day 12 · Mar 12 · Root nubs']);
@@ -161,16 +156,16 @@ describe('with three photos', () => {
 
   it('shows the next photo when the one in the viewer is deleted', async () => {
     await openPhotos();
-    await pressControl(/^Open photo: Day 5/);
+    await pressButton(/^Open photo: Day 5/);
     await screen.findByText('2 of 3');
-    await pressControl(/^Photo options/);
-    await pressControl('Delete photo');
+    await pressButton(/^Photo options/);
+    await pressButton('Delete photo');
     expect(await screen.findByText('2 of 2')).toBeVisible();
   });
 
   it('closes the viewer when its last photo is deleted', async () => {
     await openPhotos();
-    await pressControl(/^Open photo: Day 5/);
+    await pressButton(/^Open photo: Day 5/);
     await screen.findByText('2 of 3');
     for (const photo of getPhotos(app, cuttingId)) {
       await app.store.dispatch(deletePhoto(cuttingId, photo.id));
@@ -180,22 +175,22 @@ describe('with three photos', () => {
 
   it('compares the first and the latest photo by default', async () => {
     await openPhotos();
-    await pressControl('Compare');
+    await pressButton('Compare');
     expect(await screen.findByRole('tab', { name: /^Before · Day 1 / })).toBeVisible();
     expect(screen.getByRole('tab', { name: /^After · Day 12 / })).toBeVisible();
   });
 
   it('compares another photo on the chosen side', async () => {
     await openPhotos();
-    await pressControl('Compare');
-    await pressControl(/^After/, 'tab');
-    await pressControl(/Day 5/, 'radio');
+    await pressButton('Compare');
+    await pressTab(/^After/);
+    await pressRadio(/Day 5/);
     expect(await screen.findByText('4 days apart')).toBeVisible();
   });
 
   it('moves the divider by an accessibility action', async () => {
     await openPhotos();
-    await pressControl('Compare');
+    await pressButton('Compare');
     const nativeEvent = { actionName: 'increment' };
     fireEvent(await screen.findByRole('slider'), 'accessibilityAction', { nativeEvent });
     expect(await screen.findByRole('slider', { value: { now: 60 } })).toBeVisible();
@@ -203,16 +198,26 @@ describe('with three photos', () => {
 
   it('says that comparing takes two photos when the others are deleted', async () => {
     await openPhotos();
-    await pressControl('Compare');
+    await pressButton('Compare');
     for (const photo of getPhotos(app, cuttingId).slice(1)) {
       await app.store.dispatch(deletePhoto(cuttingId, photo.id));
     }
     expect(await screen.findByText('This takes two photos')).toBeVisible();
   });
 
+  it('pauses the time-lapse when the scrubber is grabbed', async () => {
+    await openPhotos();
+    await pressButton('Time-lapse');
+    const scrubber = await screen.findByLabelText('Position in the time-lapse');
+    fireEvent(scrubber, 'RNCSliderSlidingStart', { nativeEvent: { value: 0 } });
+
+    await screen.findByRole('button', { name: 'Play' });
+    expect(getCaptions()).toEqual(['Day 1 · Mar 1 · Cut']);
+  });
+
   it('pauses the time-lapse at the scrubbed photo', async () => {
     await openPhotos();
-    await pressControl('Time-lapse');
+    await pressButton('Time-lapse');
     const scrubber = await screen.findByLabelText('Position in the time-lapse');
     fireEvent(scrubber, 'change', { nativeEvent: { value: 1 } });
 

@@ -43,12 +43,18 @@ export function PhotoPager({
     }
   }, [selectedIndex]);
 
-  function handleIndexChange(index: number): void {
+  // The gallery's worklet captures this callback. Reanimated keeps the first one on the web, and on
+  // a phone reports the index again for each new one, so its identity must not change.
+  const latestOnSelectIndex = useRef(onSelectIndex);
+  useEffect(() => {
+    latestOnSelectIndex.current = onSelectIndex;
+  });
+  const handleIndexChange = useCallback((index: number) => {
     if (index !== shownIndex.current) {
       shownIndex.current = index;
-      onSelectIndex(index);
+      latestOnSelectIndex.current(index);
     }
-  }
+  }, []);
 
   const handleVerticalPull = useCallback(
     ({ translateY, released }: VerticalPullOptions) => {

@@ -10,6 +10,7 @@ import { spacing } from '../../../shared/theme/tokens';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Header } from '../../../shared/ui/Header';
 import { Screen } from '../../../shared/ui/Screen';
+import { useEdgeOnlyBackSwipe } from '../hooks/useEdgeOnlyBackSwipe';
 import { useTimeline } from '../hooks/useTimeline';
 
 export interface PhotoSeriesProps {
@@ -26,12 +27,13 @@ interface PhotoSeriesScreenProps {
 /** The frame of a screen that needs two photos. Sync can delete them while it is open. */
 export function PhotoSeriesScreen({ cuttingId, title, Content }: PhotoSeriesScreenProps) {
   const { t } = useTranslation('photos');
-  const { t: translateCommon } = useTranslation();
+  const { t: tCommon } = useTranslation();
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const { cutting, entries } = useTimeline(cuttingId);
+  useEdgeOnlyBackSwipe();
   const goBack = () => navigation.goBack();
-  const subtitle = cutting && getCuttingName(translateCommon, cutting);
+  const subtitle = cutting && getCuttingName(tCommon, cutting);
 
   return (
     <Screen header={<Header title={title} subtitle={subtitle} onBack={goBack} />}>

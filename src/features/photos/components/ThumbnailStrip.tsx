@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -59,15 +59,19 @@ export function ThumbnailStrip({ entries, selectedIndex, onSelectIndex }: Thumbn
   const styles = useStyles();
   const listRef = useRef<FlatList<TimelineEntry>>(null);
   const isMotionReduced = useReducedMotion();
+  const [listWidth, setListWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
 
-  const revealSelection = useCallback(() => {
-    listRef.current?.scrollToIndex({
-      index: selectedIndex,
-      viewPosition: 0.5,
-      animated: !isMotionReduced,
-    });
-  }, [selectedIndex, isMotionReduced]);
-  useEffect(revealSelection, [revealSelection]);
+  // Centering needs both widths, and a scroll that starts without them ends at a wrong offset.
+  useEffect(() => {
+    if (listWidth > 0 && contentWidth > 0) {
+      listRef.current?.scrollToIndex({
+        index: selectedIndex,
+        viewPosition: 0.5,
+        animated: !isMotionReduced,
+      });
+    }
+  }, [selectedIndex, listWidth, contentWidth, isMotionReduced]);
 
   return (
     <FlatList
@@ -91,8 +95,8 @@ export function ThumbnailStrip({ entries, selectedIndex, onSelectIndex }: Thumbn
       })}
       windowSize={5}
       showsHorizontalScrollIndicator={false}
-      onLayout={revealSelection}
-      onContentSizeChange={revealSelection}
+      onLayout={event => setListWidth(event.nativeEvent.layout.width)}
+      onContentSizeChange={setContentWidth}
       contentContainerStyle={styles.content}
       style={styles.list}
     />

@@ -60,6 +60,7 @@ export function TimeLapsePlayer({ entries }: PhotoSeriesProps) {
             step={1}
             value={frameIndex}
             tapToSeek
+            onSlidingStart={seekToFrame}
             onValueChange={index => index !== frameIndex && seekToFrame(index)}
             minimumTrackTintColor={colors.primary}
             maximumTrackTintColor={colors.outline}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import type { RootScreenProps } from '../../../shared/navigation/routes';
@@ -7,6 +8,7 @@ import { PhotoMenu } from '../components/PhotoMenu';
 import { PhotoPager } from '../components/PhotoPager';
 import { StartDateSheet } from '../components/StartDateSheet';
 import { ViewerControls } from '../components/ViewerControls';
+import { useEdgeOnlyBackSwipe } from '../hooks/useEdgeOnlyBackSwipe';
 import { useSelectedEntry } from '../hooks/useSelectedEntry';
 import { useTimeline } from '../hooks/useTimeline';
 
@@ -17,6 +19,8 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
   const { selectedEntry, selectedIndex, selectIndex } = useSelectedEntry(entries, photoId);
   const [areControlsShown, setAreControlsShown] = useState(true);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isFocused = useIsFocused();
+  useEdgeOnlyBackSwipe();
 
   const toggleControls = useCallback(() => setAreControlsShown(isShown => !isShown), []);
   // A second call during the closing transition would leave the screen below too.
@@ -28,10 +32,10 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
 
   const isEmpty = entries.length === 0;
   useEffect(() => {
-    if (isEmpty) {
+    if (isEmpty && isFocused) {
       closeViewer();
     }
-  }, [isEmpty, closeViewer]);
+  }, [isEmpty, isFocused, closeViewer]);
 
   return (
     <View onAccessibilityEscape={closeViewer} style={styles.screen}>
