@@ -29,7 +29,9 @@ export function createFirebaseBackend(settings: FirebaseSettings): SyncBackend {
 
   const app = initializeApp(options, { name: appName, automaticDataCollectionEnabled: false });
   const auth = initializeAuth(app, { persistence });
-  const functions = getFunctions(app, FUNCTIONS_REGION);
+  // The SDK takes any string that `new URL` accepts for an origin, and React Native's accepts a region.
+  const functionsOrigin = `https://${FUNCTIONS_REGION}-${options.projectId}.cloudfunctions.net`;
+  const functions = getFunctions(app, emulators ? FUNCTIONS_REGION : functionsOrigin);
   if (emulators) {
     const { host, ports } = emulators;
     connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
