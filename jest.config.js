@@ -18,10 +18,14 @@ const TRANSFORMED_PACKAGES = [
   '@?react-native[^/]*',
 ];
 
+function ignoreAllExcept(packageNames) {
+  return [`node_modules/(?!(${packageNames.join('|')})/)`];
+}
+
 const sharedConfig = {
   testEnvironment: '<rootDir>/dev/jest/TimeZoneEnvironment.js',
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/functions/lib/'],
-  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+  transformIgnorePatterns: ignoreAllExcept(TRANSFORMED_PACKAGES),
 };
 
 module.exports = {
@@ -48,7 +52,12 @@ module.exports = {
           '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
         '^react-native-zoom-toolkit$': '<rootDir>/node_modules/react-native-zoom-toolkit/src',
       },
-      transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+      // Under React Native's export conditions, Firebase resolves to ES modules too.
+      transformIgnorePatterns: ignoreAllExcept([...TRANSFORMED_PACKAGES, '@?firebase']),
+      transform: {
+        '\\.mjs$': 'babel-jest',
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      },
       setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
       setupFilesAfterEnv: [
         '<rootDir>/dev/jest/setUpScreenTests.ts',
