@@ -7,9 +7,8 @@ import {
   RECORD_DIRECTORY,
 } from '../../domain/backupFormat';
 import type { ArchiveEntry } from '../../services/Archiver';
-import { forEachChunk, type Job } from './job';
-
-const ENTRIES_PER_STEP = 1_000;
+import { forEachInSlices } from '../timeSlices';
+import type { Job } from './job';
 
 export interface PhotoEntry {
   directory: string;
@@ -39,17 +38,20 @@ function isManifest({ path }: ArchiveEntry): boolean {
 export async function findRootPath(entries: readonly ArchiveEntry[], job: Job): Promise<string> {
   assertWithinLimit('entryCount', entries.length);
   const manifests: ArchiveEntry[] = [];
-  await forEachChunk(entries, ENTRIES_PER_STEP, job, chunk => {
-    for (const entry of chunk) {
-      if (UNSAFE_PATH_PATTERN.test(entry.path)) {
-        throw new BackupError('unsafe_path', `Entry "${entry.path}" points outside the archive`);
-      }
-      if (entry.isEncrypted) {
-        throw new BackupError('encrypted', `Entry "${entry.path}" is encrypted`);
-      }
+
+  function checkEntry(entry: ArchiveEntry): void {
+    if (UNSAFE_PATH_PATTERN.test(entry.path)) {
+      throw new BackupError('unsafe_path', `Entry "${entry.path}" points outside the archive`);
     }
-    manifests.push(...chunk.filter(isManifest));
-  });
+    if (entry.isEncrypted) {
+      throw new BackupError('encrypted', `Entry "${entry.path}" is encrypted`);
+    }
+    if (isManifest(entry)) {
+      manifests.push(entry);
+    }
+  }
+
+  await forEachInSlices(entries, checkEntry, job.signal);
   const [manifest] = manifests;
   if (!manifest || manifests.length > 1 || manifest.size > BACKUP_LIMITS.manifestSize) {
     throw new BackupError('not_a_backup', `Expected exactly one small ${MANIFEST_PATH}`);
@@ -85,7 +87,7 @@ export async function indexArchive(
     }
   }
 
-  await forEachChunk(entries, ENTRIES_PER_STEP, job, chunk => chunk.forEach(addEntry));
+  await forEachInSlices(entries, addEntry, job.signal);
   assertWithinLimit('totalSize', totalSize);
   assertWithinLimit('totalRecordSize', index.totalRecordSize);
   return index;

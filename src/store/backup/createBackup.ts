@@ -8,7 +8,7 @@ import {
   PHOTOS_PER_DIRECTORY,
   RECORD_DIRECTORY,
 } from '../../domain/backupFormat';
-import { generateRecordFiles } from '../../domain/backupRecords';
+import { generateRecordFiles, type RecordFile } from '../../domain/backupRecords';
 import { toCalendarDate } from '../../domain/calendar';
 import type { PortableRecord } from '../../domain/portableRecords';
 import type { FileSystem } from '../../services/FileSystem';
@@ -17,18 +17,10 @@ import { updatePreferences } from '../documents/documentThunks';
 import { selectVisibleAggregates } from '../library/librarySelectors';
 import { waitForLibrary } from '../library/waitForLibrary';
 import { fetchPhotoUrl } from '../photos/photoFileThunks';
+import { forEachInSlices } from '../timeSlices';
 import type { AppThunk } from '../types';
-import {
-  finishStep,
-  forEachChunk,
-  runExclusively,
-  throwIfAborted,
-  toArchiveJob,
-  type Job,
-} from './job';
+import { runExclusively, toArchiveJob, type Job } from './job';
 import { createExportUri, discardDirectories } from './temporaryFiles';
-
-const PHOTOS_PER_STEP = 20;
 
 type BackupPhoto = PortableRecord<'photos'>;
 
@@ -50,16 +42,18 @@ async function writeRecords(
   const photos: BackupPhoto[] = [];
   let fileCount = 0;
   let cuttingCount = 0;
-  await fileSystem.createDirectory(`${directoryUri}/${RECORD_DIRECTORY}`);
-  for (const file of generateRecordFiles(aggregates)) {
+
+  async function writeRecordFile(file: RecordFile): Promise<void> {
     const uri = `${directoryUri}/${getRecordFilePath(fileCount)}`;
     await fileSystem.writeText(uri, JSON.stringify(file));
     photos.push(...file.photos);
     fileCount += 1;
     cuttingCount += file.cuttings.length;
     job.onProgress('collectingRecords', cuttingCount / aggregates.length);
-    await finishStep(job);
   }
+
+  await fileSystem.createDirectory(`${directoryUri}/${RECORD_DIRECTORY}`);
+  await forEachInSlices(generateRecordFiles(aggregates), writeRecordFile, job.signal);
   const manifest = JSON.stringify(createManifest(createdAt, fileCount));
   await fileSystem.writeText(`${directoryUri}/${MANIFEST_PATH}`, manifest);
   return photos;
@@ -76,6 +70,7 @@ function copyPhotos(
     let copiedCount = 0;
 
     async function copyPhoto(photo: BackupPhoto): Promise<void> {
+      job.onProgress('collectingPhotos', (copiedCount + missingPhotos.length) / photos.length);
       const sourceUri = await dispatch(fetchPhotoUrl(photo.id));
       if (sourceUri === null) {
         missingPhotos.push(photo);
@@ -89,13 +84,7 @@ function copyPhotos(
       copiedCount += 1;
     }
 
-    await forEachChunk(photos, PHOTOS_PER_STEP, job, async chunk => {
-      for (const photo of chunk) {
-        throwIfAborted(job);
-        job.onProgress('collectingPhotos', (copiedCount + missingPhotos.length) / photos.length);
-        await copyPhoto(photo);
-      }
-    });
+    await forEachInSlices(photos, copyPhoto, job.signal);
     return missingPhotos;
   };
 }

@@ -3,7 +3,6 @@ import { BackupError } from '../../domain/backupError';
 import { memoizeByReference } from '../../domain/memoizeByReference';
 import type { ArchiveJobOptions } from '../../services/Archiver';
 import type { FileSystem } from '../../services/FileSystem';
-import { yieldToEventLoop } from '../yieldToEventLoop';
 
 export type JobPhase =
   | 'collectingRecords'
@@ -31,30 +30,6 @@ export function runExclusively<Result>(
   operation: () => Promise<Result>,
 ): Promise<Result> {
   return getMutex(fileSystem).runExclusive(operation);
-}
-
-export function throwIfAborted({ signal }: Job): void {
-  if (signal.aborted) {
-    throw new Error('The job was aborted');
-  }
-}
-
-/** Lets the UI run, then rejects if the job was aborted. */
-export async function finishStep(job: Job): Promise<void> {
-  await yieldToEventLoop();
-  throwIfAborted(job);
-}
-
-export async function forEachChunk<Item>(
-  items: readonly Item[],
-  chunkSize: number,
-  job: Job,
-  processChunk: (chunk: Item[], chunkIndex: number) => void | Promise<void>,
-): Promise<void> {
-  for (let startIndex = 0; startIndex < items.length; startIndex += chunkSize) {
-    await processChunk(items.slice(startIndex, startIndex + chunkSize), startIndex / chunkSize);
-    await finishStep(job);
-  }
 }
 
 export function toArchiveJob({ signal, onProgress }: Job, phase: JobPhase): ArchiveJobOptions {

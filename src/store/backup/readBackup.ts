@@ -16,8 +16,9 @@ import {
 import type { ArchiveJobOptions } from '../../services/Archiver';
 import type { FileServices } from '../../services/FileServices';
 import type { FileSystem } from '../../services/FileSystem';
+import { forEachInSlices } from '../timeSlices';
 import { findRootPath, indexArchive, type ArchiveIndex } from './archiveIndex';
-import { assertFreeSpace, finishStep, type Job } from './job';
+import { assertFreeSpace, type Job } from './job';
 
 /** A backup whose records are all valid. Its photos are still in the archive. */
 export interface OpenedBackup {
@@ -106,14 +107,16 @@ async function readAggregates(
   );
 
   const collector = new BackupAggregateCollector();
-  for (const [fileIndex, path] of paths.entries()) {
+
+  async function readRecordFile([fileIndex, path]: [number, string]): Promise<void> {
     job.onProgress('checking', fileIndex / fileCount);
     const uri = `${contentUri}/${path}`;
     collector.addFile(
       parseRecordFile(await readLimitedText(services.fileSystem, uri, 'recordFileSize')),
     );
-    await finishStep(job);
   }
+
+  await forEachInSlices(paths.entries(), readRecordFile, job.signal);
   return collector.getAggregates();
 }
 

@@ -1,11 +1,9 @@
 import { assertWithinLimit, getPhotoPath } from '../../domain/backupFormat';
 import type { Services } from '../../services/Services';
+import { forEachInSlices } from '../timeSlices';
 import type { PhotoEntry } from './archiveIndex';
-import { forEachChunk, throwIfAborted, toArchiveJob, type Job } from './job';
+import { toArchiveJob, type Job } from './job';
 import { extractPaths, type OpenedBackup } from './readBackup';
-
-const CUTTINGS_PER_STEP = 50;
-const PHOTOS_PER_STEP = 20;
 
 export interface RestorablePhoto extends PhotoEntry {
   photoId: string;
@@ -25,20 +23,22 @@ export async function findMissingPhotos(
 ): Promise<MissingPhotos> {
   const listedIds = new Set(await mediaStore.listPhotoIds());
   const missingPhotos: MissingPhotos = { restorable: [], unavailableCount: 0 };
-  await forEachChunk(aggregates, CUTTINGS_PER_STEP, job, async chunk => {
-    for (const { id } of chunk.flatMap(aggregate => aggregate.photos)) {
-      // After a kill, a listed photo may have only its thumbnail.
-      if (listedIds.has(id) && (await mediaStore.getUrl(id)) !== null) {
-        continue;
-      }
-      const entry = index.photoById.get(id);
-      if (entry) {
-        missingPhotos.restorable.push({ ...entry, photoId: id });
-      } else {
-        missingPhotos.unavailableCount += 1;
-      }
+
+  async function checkPhoto({ id }: { id: string }): Promise<void> {
+    // After a kill, a listed photo may have only its thumbnail.
+    if (listedIds.has(id) && (await mediaStore.getUrl(id)) !== null) {
+      return;
     }
-  });
+    const entry = index.photoById.get(id);
+    if (entry) {
+      missingPhotos.restorable.push({ ...entry, photoId: id });
+    } else {
+      missingPhotos.unavailableCount += 1;
+    }
+  }
+
+  const photos = aggregates.flatMap(aggregate => aggregate.photos);
+  await forEachInSlices(photos, checkPhoto, job.signal);
   return missingPhotos;
 }
 
@@ -69,24 +69,16 @@ export async function storePhotos(
   photos: readonly RestorablePhoto[],
   job: Job,
 ): Promise<number> {
-  async function storePhoto({ directory, photoId }: RestorablePhoto): Promise<void> {
-    const uri = `${contentUri}/${getPhotoPath(directory, photoId)}`;
+  let storedCount = 0;
+
+  async function storePhoto([index, photo]: [number, RestorablePhoto]): Promise<void> {
+    job.onProgress('restoringPhotos', index / photos.length);
+    const uri = `${contentUri}/${getPhotoPath(photo.directory, photo.photoId)}`;
     assertWithinLimit('photoSize', await fileSystem.getFileSize(uri));
-    await mediaStore.put(photoId, uri);
+    await mediaStore.put(photo.photoId, uri);
+    storedCount += 1;
   }
 
-  let storedCount = 0;
-  let processedCount = 0;
-  await forEachChunk(photos, PHOTOS_PER_STEP, job, async chunk => {
-    for (const photo of chunk) {
-      throwIfAborted(job);
-      job.onProgress('restoringPhotos', processedCount / photos.length);
-      storedCount += await storePhoto(photo).then(
-        () => 1,
-        () => 0,
-      );
-      processedCount += 1;
-    }
-  });
+  await forEachInSlices(photos.entries(), entry => storePhoto(entry).catch(() => {}), job.signal);
   return storedCount;
 }

@@ -10,8 +10,9 @@ import type { BackupAggregate } from '../../domain/backupRecords';
 import type { ActionContext } from '../../domain/versioning';
 import { createAggregateGetter } from '../library/librarySelectors';
 import { updateAggregates } from '../library/updateAggregates';
+import { forEachInSlices } from '../timeSlices';
 import type { AppThunk, RootState } from '../types';
-import { finishStep, type Job } from './job';
+import type { Job } from './job';
 
 const RECORDS_PER_BATCH = 400;
 
@@ -57,7 +58,8 @@ export function restoreRecords(
   return async dispatch => {
     const counts = createChangeCounts();
     let mergedCount = 0;
-    for (const batch of generateBatches(aggregates)) {
+
+    async function restoreBatch(batch: BackupAggregate[]): Promise<void> {
       job.onProgress(isDryRun ? 'comparing' : 'restoringRecords', mergedCount / aggregates.length);
       await dispatch(
         updateAggregates((context, state) => {
@@ -66,8 +68,9 @@ export function restoreRecords(
         }),
       );
       mergedCount += batch.length;
-      await finishStep(job);
     }
+
+    await forEachInSlices(generateBatches(aggregates), restoreBatch, job.signal);
     return counts;
   };
 }

@@ -8,8 +8,9 @@ import {
 import { COLLECTION_NAMES } from '../../domain/records';
 import { waitForLibrary } from '../library/waitForLibrary';
 import { holdPhotoFiles } from '../photos/photoFileThunks';
+import { throwIfAborted } from '../timeSlices';
 import type { AppThunk } from '../types';
-import { runExclusively, throwIfAborted, type Job } from './job';
+import { runExclusively, type Job } from './job';
 import { readBackup, type OpenedBackup } from './readBackup';
 import { extractPhotos, findMissingPhotos, storePhotos } from './restorePhotos';
 import { restoreRecords } from './restoreRecords';
@@ -46,7 +47,7 @@ function countContents({ aggregates }: OpenedBackup): RecordCounts {
 export function planRestore(job: Job): AppThunk<Promise<RestorePlan | null>> {
   return (dispatch, _getState, { services }) =>
     runExclusively(services.fileSystem, async () => {
-      throwIfAborted(job);
+      throwIfAborted(job.signal);
       const document = await services.documentPicker.pickDocument('zip').catch((error: unknown) => {
         throw new BackupError('picker_failed', `pickDocument failed: ${String(error)}`);
       });

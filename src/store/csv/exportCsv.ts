@@ -11,7 +11,7 @@ import { showNotice } from '../feedback/feedbackThunks';
 import { selectVisibleAggregates } from '../library/librarySelectors';
 import { waitForLibrary } from '../library/waitForLibrary';
 import type { AppThunk } from '../types';
-import { forEachInSlices } from './timeSlices';
+import { forEachInSlices } from '../timeSlices';
 
 const ROWS_PER_WRITE = 100;
 

@@ -5,7 +5,7 @@ import type { DateOrder } from '../../domain/csv/parseDate';
 import { createRowParser, type ParsedRow } from '../../domain/csv/parseRow';
 import { getVocabulary } from './getVocabulary';
 import type { Sheet } from './readSheet';
-import { forEachInSlices } from './timeSlices';
+import { forEachInSlices } from '../timeSlices';
 
 export interface ParseChoices {
   mapping: ColumnMapping;

@@ -12,7 +12,7 @@ import { discardDirectories } from '../backup/temporaryFiles';
 import type { AppThunk } from '../types';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { getVocabulary } from './getVocabulary';
-import { forEachInSlices } from './timeSlices';
+import { forEachInSlices } from '../timeSlices';
 
 const PARSE_CHUNK_LENGTH = 32 * 1024;
 
