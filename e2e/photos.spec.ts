@@ -84,6 +84,15 @@ test('scrolls the timeline to a photo that was just added', async ({ page }) => 
   await expect(page.getByRole('radio', { name: /Day 18/ })).toBeChecked();
 });
 
+test('keeps the snackbar above the caption and the buttons of the timeline', async ({ page }) => {
+  await openPhotos(page, 'Golden pothos');
+  await takePhoto(page);
+
+  const undoBox = await page.getByRole('button', { name: 'Undo' }).boundingBox();
+  const menuBox = await page.getByRole('button', { name: /^Photo options: Day 18/ }).boundingBox();
+  expect(undoBox && undoBox.y + undoBox.height).toBeLessThan(menuBox?.y ?? 0);
+});
+
 test('scrolls the timeline to a library photo at the date when it was taken', async ({ page }) => {
   await openPhotos(page, 'Golden pothos');
   await chooseFromLibrary(page, [await createDatedJpeg(page, '2027-03-05T14:00:00+01:00')]);

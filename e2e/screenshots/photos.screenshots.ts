@@ -1,3 +1,4 @@
+import { applyLongNames } from '../support/longNames';
 import {
   chooseFromLibrary,
   createDatedJpeg,
@@ -43,6 +44,21 @@ test('viewer, comparison and time-lapse', async ({ page, captureScreenshot }) =>
   await page.getByRole('button', { name: 'Time-lapse' }).click();
   await expect(page.getByText('5 of 5')).toBeVisible();
   await captureScreenshot('photos-time-lapse');
+});
+
+test('long names and a deletion in the viewer', async ({ page, captureScreenshot }) => {
+  await openPhotos(page, 'Golden pothos');
+  await applyLongNames(page);
+  await captureScreenshot('photos-long-names');
+
+  await page.getByRole('button', { name: 'Compare' }).click();
+  await captureScreenshot('photos-compare-long-names');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /^Open photo: Day 1 / }).click();
+  await page.getByRole('button', { name: /^Photo options/ }).click();
+  await page.getByRole('button', { name: 'Delete photo' }).click();
+  await captureScreenshot('photos-viewer-deleted');
 });
 
 test('first photo', async ({ page, captureScreenshot }) => {

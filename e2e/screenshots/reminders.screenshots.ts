@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { applyLongNames } from '../support/longNames';
 import { test } from '../support/test';
 
 const DEMO_PARAMETERS = { sample: 'demo', now: '2027-03-10T08:00' };
@@ -45,6 +46,9 @@ test('calendar and vacation pause', async ({ page, openApp, captureScreenshot })
   await clickTab(page, /^Tasks/);
   await clickButton(page, 'Show calendar');
   await captureScreenshot('tasks-calendar');
+  await clickButton(page, 'Saturday, March 13, 2027');
+  await page.getByText('Days with a dot have something to do.').scrollIntoViewIfNeeded();
+  await captureScreenshot('tasks-calendar-empty-day');
   await clickButton(page, 'Show list');
 
   await clickButton(page, 'Vacation pause');
@@ -88,19 +92,19 @@ test('reminders of a cutting', async ({ page, openApp, captureScreenshot }) => {
 test('denied permission and long names', async ({ page, openApp, captureScreenshot }) => {
   await openApp(DEMO_PARAMETERS);
   await page.evaluate(() => {
-    const { services, store } = window.preview;
+    const { services } = window.preview;
     services.notifier.setPermission('denied');
     services.device.emitResume();
-    const longName = 'Philodendron hederaceum Brasil from the long vine by my door';
-    const payload = store.getState().library.aggregates.map(aggregate => ({
-      ...aggregate,
-      cutting: { ...aggregate.cutting, parentPlant: longName, label: longName },
-    }));
-    store.dispatch({ type: 'library/aggregatesStored', payload });
   });
+  await applyLongNames(page);
   await clickTab(page, /^Tasks/);
   await clickButton(page, 'Allow notifications');
   await captureScreenshot('tasks-denied-long-names');
+  await clickButton(page, /^Philodendron.* Water change/);
+  await captureScreenshot('tasks-menu-long-names');
+  await clickButton(page, 'Edit reminders');
+  await captureScreenshot('reminders-denied-long-names');
+  await clickButton(page, 'Back');
   await clickTab(page, 'Settings');
   await page.getByText('Default reminder time').scrollIntoViewIfNeeded();
   await captureScreenshot('reminders-settings');

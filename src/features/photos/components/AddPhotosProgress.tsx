@@ -7,6 +7,7 @@ import { AppText } from '../../../shared/ui/AppText';
 import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { useAppSelector } from '../../../store/hooks';
 import type { AddProgress } from '../../../store/photos/photosSlice';
+import { CAPTION_MAX_FONT_SCALE } from './PhotoCaption';
 
 function ProgressCard({ finishedCount, totalCount }: AddProgress) {
   const { t } = useTranslation('photos');
@@ -23,7 +24,11 @@ function ProgressCard({ finishedCount, totalCount }: AddProgress) {
       <View accessible role="progressbar" aria-busy aria-label={label} style={styles.card}>
         <View style={styles.row}>
           <ActivityIndicator aria-hidden color={colors.primary} />
-          <AppText variant="label" style={styles.label}>
+          <AppText
+            variant="label"
+            maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE}
+            style={styles.label}
+          >
             {label}
           </AppText>
         </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TimelineEntry } from '../../../domain/photoTimeline';
 import { createStyles } from '../../../shared/theme/createStyles';
+import { sizes, spacing } from '../../../shared/theme/tokens';
 import { AppPressable } from '../../../shared/ui/AppPressable';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { useAppSelector } from '../../../store/hooks';
@@ -10,6 +11,9 @@ import { usePhotoCaption } from '../hooks/usePhotoCaption';
 import { PhotoCaption } from './PhotoCaption';
 import { PhotoImage } from './PhotoImage';
 import { PhotoLabel } from './PhotoLabel';
+
+/** With a caption of one or two lines at the default text size. */
+export const CAPTION_PANEL_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
 export interface PhotoCardActions {
   onOpenPhoto: (photoId: string) => void;
@@ -62,7 +66,7 @@ export const PhotoCard = memo(function PhotoCard({
   );
 });
 
-const useStyles = createStyles(({ colors, spacing, radii }) => ({
+const useStyles = createStyles(({ colors, radii }) => ({
   card: { borderRadius: radii.panel, overflow: 'hidden' },
   // The photo continues behind the panel's rounded corners.
   photo: { flex: 1, marginBottom: -radii.panel },

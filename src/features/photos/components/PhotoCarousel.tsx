@@ -96,6 +96,6 @@ export function PhotoCarousel({
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1, minHeight: 200 },
+  list: { flex: 1 },
   page: { flexDirection: 'row' },
 });

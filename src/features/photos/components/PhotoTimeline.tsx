@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CuttingAggregate } from '../../../domain/aggregate';
 import { spacing } from '../../../shared/theme/tokens';
 import { EmptyState } from '../../../shared/ui/EmptyState';
+import { SnackbarAnchor } from '../../../shared/ui/SnackbarAnchor';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { sourceSheetOpened } from '../../../store/photos/photosSlice';
 import { useSelectedEntry } from '../hooks/useSelectedEntry';
 import { useTimeline } from '../hooks/useTimeline';
 import { CuttingCover } from './CuttingCover';
+import { CAPTION_PANEL_HEIGHT } from './PhotoCard';
 import { PhotoCarousel } from './PhotoCarousel';
 import { PhotoMenu } from './PhotoMenu';
 import { ThumbnailStrip } from './ThumbnailStrip';
@@ -59,10 +61,7 @@ export function PhotoTimeline({ aggregate }: { aggregate: CuttingAggregate }) {
     );
   }
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.md }]}
-    >
+    <View style={[styles.container, { paddingBottom: bottom }]}>
       <PhotoCarousel
         entries={entries}
         coverPhotoId={coverPhotoId}
@@ -71,18 +70,20 @@ export function PhotoTimeline({ aggregate }: { aggregate: CuttingAggregate }) {
         onOpenPhoto={openViewer}
         onOpenMenu={openMenu}
       />
-      {entries.length > 1 && (
-        <ThumbnailStrip
-          entries={entries}
-          selectedIndex={selectedIndex}
-          onSelectIndex={selectIndex}
+      <SnackbarAnchor style={styles.footer}>
+        {entries.length > 1 && (
+          <ThumbnailStrip
+            entries={entries}
+            selectedIndex={selectedIndex}
+            onSelectIndex={selectIndex}
+          />
+        )}
+        <TimelineActions
+          cuttingId={cuttingId}
+          photoCount={entries.length}
+          onAddPhoto={openPhotoSource}
         />
-      )}
-      <TimelineActions
-        cuttingId={cuttingId}
-        photoCount={entries.length}
-        onAddPhoto={openPhotoSource}
-      />
+      </SnackbarAnchor>
       {menuEntry && (
         <PhotoMenu
           entry={menuEntry}
@@ -90,10 +91,18 @@ export function PhotoTimeline({ aggregate }: { aggregate: CuttingAggregate }) {
           onClose={() => setMenuPhotoId(null)}
         />
       )}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.md },
+  container: { flex: 1, paddingTop: spacing.md },
+  // Overlaps the caption panel, so that Undo never covers a button that the user is about to press.
+  footer: {
+    gap: spacing.md,
+    marginTop: -CAPTION_PANEL_HEIGHT,
+    paddingTop: CAPTION_PANEL_HEIGHT + spacing.sm,
+    paddingBottom: spacing.md,
+    pointerEvents: 'box-none',
+  },
 });

@@ -5,6 +5,7 @@ import type { TimelineEntry } from '../../../domain/photoTimeline';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { createStyles } from '../../../shared/theme/createStyles';
 import { IconButton } from '../../../shared/ui/IconButton';
+import { SnackbarAnchor } from '../../../shared/ui/SnackbarAnchor';
 import { usePhotoCaption } from '../hooks/usePhotoCaption';
 import { PhotoCaption } from './PhotoCaption';
 import { PhotoLabel } from './PhotoLabel';
@@ -43,21 +44,23 @@ export function ViewerControls({
           onPress={onOpenMenu}
         />
       </View>
-      <View style={styles.panel}>
-        <IconButton
-          icon="chevron-left"
-          label={t('previousPhoto')}
-          isDisabled={index === 0}
-          onPress={() => onSelectIndex(index - 1)}
-        />
-        <PhotoCaption entry={entry} align="center" style={styles.caption} />
-        <IconButton
-          icon="chevron-right"
-          label={t('nextPhoto')}
-          isDisabled={index === photoCount - 1}
-          onPress={() => onSelectIndex(index + 1)}
-        />
-      </View>
+      <SnackbarAnchor style={styles.footer}>
+        <View style={styles.panel}>
+          <IconButton
+            icon="chevron-left"
+            label={t('previousPhoto')}
+            isDisabled={index === 0}
+            onPress={() => onSelectIndex(index - 1)}
+          />
+          <PhotoCaption entry={entry} align="center" style={styles.caption} />
+          <IconButton
+            icon="chevron-right"
+            label={t('nextPhoto')}
+            isDisabled={index === photoCount - 1}
+            onPress={() => onSelectIndex(index + 1)}
+          />
+        </View>
+      </SnackbarAnchor>
     </View>
   );
 }
@@ -67,7 +70,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     position: 'absolute',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.md,
     pointerEvents: 'box-none',
   },
   topRow: {
@@ -76,6 +79,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
+  footer: { paddingBottom: spacing.md, pointerEvents: 'box-none' },
   panel: {
     width: '100%',
     maxWidth: sizes.sheetMaxWidth,
