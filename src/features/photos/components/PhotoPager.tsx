@@ -14,6 +14,8 @@ import { PhotoImage } from './PhotoImage';
 
 /** How far a photo is dragged up or down, in points, before releasing it closes the viewer. */
 const CLOSE_DISTANCE = 110;
+/** Also the zoom of a double tap. A 2048 px photo has no more detail beyond it. */
+const MAX_ZOOM_SCALE = 4;
 
 interface PhotoPagerProps {
   entries: TimelineEntry[];
@@ -87,6 +89,7 @@ export function PhotoPager({
         initialIndex={selectedIndex}
         gap={spacing.lg}
         windowSize={3}
+        maxScale={MAX_ZOOM_SCALE}
         tapOnEdgeToItem={false}
         onIndexChange={handleIndexChange}
         onTap={onTap}
