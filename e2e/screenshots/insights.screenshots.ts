@@ -19,6 +19,7 @@ test('insights without history', async ({ page, openApp, captureScreenshot }) =>
 test('insights with a year of history', async ({ page, openApp, captureScreenshot }) => {
   await openApp({ sample: 'demo' });
   await page.getByRole('tab', { name: 'Insights' }).click();
+  await page.getByRole('heading', { name: 'Success by method' }).waitFor();
   await captureScreenshot('insights');
 
   for (const [name, heading] of [

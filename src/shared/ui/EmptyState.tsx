@@ -7,6 +7,7 @@ import { Button, type ButtonAction } from './Button';
 
 const MAX_ILLUSTRATION_SIZE = 240;
 const ILLUSTRATION_WINDOW_FRACTION = 0.27;
+const MAX_TITLE_FONT_SCALE = 1.4;
 
 interface EmptyStateProps {
   /** Fills a circle, for example a `CuttingIllustration`. */
@@ -16,12 +17,25 @@ interface EmptyStateProps {
   action?: ButtonAction;
   /** A smaller version that does not scroll, for use inside a list or a scroll view. */
   isInline?: boolean;
+  /** Scrolls with the content, above it. Ignored with `isInline`. */
+  header?: ReactNode;
 }
 
-export function EmptyState({ illustration, title, message, action, isInline }: EmptyStateProps) {
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  isInline,
+  header,
+}: EmptyStateProps) {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
-  const fullSize = Math.min(MAX_ILLUSTRATION_SIZE, height * ILLUSTRATION_WINDOW_FRACTION);
+  const { height, fontScale } = useWindowDimensions();
+  // Large text takes the illustration's room, so that the button stays on screen.
+  const fullSize = Math.min(
+    MAX_ILLUSTRATION_SIZE,
+    (height * ILLUSTRATION_WINDOW_FRACTION) / fontScale,
+  );
   const size = Math.round(isInline ? fullSize * 0.6 : fullSize);
 
   const content = (
@@ -29,7 +43,12 @@ export function EmptyState({ illustration, title, message, action, isInline }: E
       <View aria-hidden style={[styles.illustration, { width: size, height: size }]}>
         {illustration}
       </View>
-      <AppText role="heading" variant={isInline ? 'titleSmall' : 'title'} align="center">
+      <AppText
+        role="heading"
+        variant={isInline ? 'titleSmall' : 'title'}
+        align="center"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      >
         {title}
       </AppText>
       <AppText color="textSecondary" align="center">
@@ -44,13 +63,15 @@ export function EmptyState({ illustration, title, message, action, isInline }: E
   }
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
-      {content}
+      {header}
+      <View style={styles.centered}>{content}</View>
     </ScrollView>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
-  scrollContent: { flexGrow: 1, justifyContent: 'center' },
+  scrollContent: { flexGrow: 1 },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   content: {
     width: '100%',
     maxWidth: 420,
@@ -65,7 +86,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     marginBottom: spacing.lg,
     borderRadius: radii.pill,
     overflow: 'hidden',
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
   },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
 }));

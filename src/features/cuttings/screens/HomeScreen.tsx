@@ -52,7 +52,8 @@ export function HomeScreen() {
       ) : (
         <HomeEmptyState />
       )}
-      {hasList && <AddCuttingFab />}
+      {/* Above the keyboard, the button would cover the few results in view. */}
+      {hasList && !search.isOpen && <AddCuttingFab />}
     </Screen>
   );
 }

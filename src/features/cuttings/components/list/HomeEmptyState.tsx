@@ -15,17 +15,17 @@ export function HomeEmptyState() {
     selectArchivedAggregates(state).length > 0 ? 'allArchived' : 'empty',
   );
   return (
-    <>
-      <View style={styles.banners}>
-        <HomeBanners />
-      </View>
-      <EmptyState
-        illustration={<CuttingIllustration method="water" stage={6} />}
-        title={t(`${variant}.title`)}
-        message={t(`${variant}.message`)}
-        action={{ icon: 'plus', label: t(`${variant}.action`), onPress: () => startCutting() }}
-      />
-    </>
+    <EmptyState
+      header={
+        <View style={styles.banners}>
+          <HomeBanners />
+        </View>
+      }
+      illustration={<CuttingIllustration method="water" stage={6} />}
+      title={t(`${variant}.title`)}
+      message={t(`${variant}.message`)}
+      action={{ icon: 'plus', label: t(`${variant}.action`), onPress: () => startCutting() }}
+    />
   );
 }
 
