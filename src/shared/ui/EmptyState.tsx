@@ -5,6 +5,7 @@ import { createStyles } from '../theme/createStyles';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 
+const MIN_ILLUSTRATION_SIZE = 112;
 const MAX_ILLUSTRATION_SIZE = 240;
 const ILLUSTRATION_WINDOW_FRACTION = 0.27;
 const MAX_TITLE_FONT_SCALE = 1.4;
@@ -32,10 +33,8 @@ export function EmptyState({
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   // Large text takes the illustration's room, so that the button stays on screen.
-  const fullSize = Math.min(
-    MAX_ILLUSTRATION_SIZE,
-    (height * ILLUSTRATION_WINDOW_FRACTION) / fontScale,
-  );
+  const scaledSize = (height * ILLUSTRATION_WINDOW_FRACTION) / fontScale;
+  const fullSize = Math.max(MIN_ILLUSTRATION_SIZE, Math.min(MAX_ILLUSTRATION_SIZE, scaledSize));
   const size = Math.round(isInline ? fullSize * 0.6 : fullSize);
 
   const content = (
