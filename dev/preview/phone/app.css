@@ -42,3 +42,8 @@ div[aria-hidden='true'][style*='display: none'] {
 div[aria-hidden='true'][style*='z-index: -1'] {
   visibility: hidden;
 }
+
+/* A browser scrolls an `overflow: hidden` box to reveal a focused input; a phone does not. */
+[role='dialog'] div[style*='overflow'][style*='hidden'] {
+  overflow: clip !important;
+}
