@@ -25,7 +25,7 @@ export function isScheduled(reminder: Reminder): boolean {
 }
 
 /** A string whose lexicographic order is the order of due times. */
-export function getDueSortKey(reminder: Reminder): string {
+function getDueSortKey(reminder: Reminder): string {
   return reminder.nextDueDate + reminder.timeOfDay;
 }
 
