@@ -79,8 +79,10 @@ test('acceptance check 10: a purchase lifts the limit on both devices, and Resto
   await openApp({ user, sample: 'demo' });
   await addCutting(page, 'Fifth');
   await goBack(page);
+  await waitForSync(page);
   await openApp({ user, device: 'b' }, secondPage);
-  await expect(getFreeCounter(secondPage)).toBeVisible();
+  await waitForSync(secondPage);
+  await expect(getFreeCounter(secondPage)).toHaveAccessibleName('5/5 active');
 
   await page.getByRole('button', { name: 'Add cutting' }).click();
   await page.getByRole('button', { name: /^Buy for/ }).click();

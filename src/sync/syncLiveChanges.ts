@@ -51,12 +51,14 @@ export async function syncLiveChanges(session: SyncSession): Promise<void> {
       if (snapshot) {
         await mergeSnapshot(session, snapshot);
         hasTransferred = true;
+      } else if (!listeners.areCurrent()) {
+        // Uploads wait too, so that a conflicting remote version is merged first.
+        setStatus(session, { phase: 'syncing' });
+        await wakeup.waitForSignal();
       } else if (uploads.length > 0) {
         setStatus(session, { phase: 'syncing' });
         await uploadBatch(session, uploads);
         hasTransferred = true;
-      } else if (!listeners.areCurrent()) {
-        await wakeup.waitForSignal();
       } else if (hasTransferred) {
         await recordSyncResult(session);
         hasTransferred = false;

@@ -12,14 +12,29 @@ import type {
 
 const DEVICE_ID = '55555555-5555-4555-8555-555555555555';
 
-/** Resolves to the first reported value that satisfies `predicate`. */
-function waitForValue<Value>(
+/**
+ * Calls `write` once the listener has reported its initial value, and resolves to the first value
+ * that satisfies `predicate`. The emulator can lose a write that commits while a listener starts.
+ */
+async function observeWrite<Value>(
   subscribe: (observer: Observer<Value>) => unknown,
+  write: () => Promise<unknown>,
   predicate: (value: Value) => boolean,
 ): Promise<Value> {
-  return new Promise((resolve, error) => {
-    subscribe({ next: value => predicate(value) && resolve(value), error });
+  let pendingWrite: Promise<unknown> | undefined;
+  const matchingValue = await new Promise<Value>((resolve, reject) => {
+    subscribe({
+      next(value) {
+        pendingWrite ??= write().catch(reject);
+        if (predicate(value)) {
+          resolve(value);
+        }
+      },
+      error: reject,
+    });
   });
+  await pendingWrite;
+  return matchingValue;
 }
 
 function createPurchase(purchaseToken: string) {
@@ -182,25 +197,24 @@ export function describeBackendContract(environment: SyncEnvironment): void {
       const other = await connect();
       await signIn(other);
       const photo = createPhoto();
-      const snapshot = waitForValue<RemoteSnapshot>(
+
+      const snapshot = await observeWrite<RemoteSnapshot>(
         observer => account.subscribeToRecords('photos', 0, observer),
+        () => other.getAccount(uid).uploadRecord('photos', photo),
         ({ records }) => records.length > 0,
       );
 
-      await other.getAccount(uid).uploadRecord('photos', photo);
-
-      expect((await snapshot).records.map(({ fields }) => fields)).toEqual([photo]);
+      expect(snapshot.records.map(({ fields }) => fields)).toEqual([photo]);
     });
 
     it('reports the unlock after a purchase is verified', async () => {
-      const unlock = waitForValue<boolean>(
+      const isUnlocked = await observeWrite<boolean>(
         observer => account.subscribeToUnlock(observer),
+        () => connection.verifyPurchase(createPurchase(`test-purchase:${createUuid()}`)),
         Boolean,
       );
 
-      await connection.verifyPurchase(createPurchase(`test-purchase:${createUuid()}`));
-
-      expect(await unlock).toBe(true);
+      expect(isUnlocked).toBe(true);
     });
 
     it('refuses the earlier receipt of a refunded purchase', async () => {

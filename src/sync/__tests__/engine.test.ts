@@ -172,6 +172,17 @@ describe('retries', () => {
     expect(device.meta).toMatchObject({ lastSyncAt: null, lastError: 'server_unreachable' });
   });
 
+  it('uploads nothing while the listeners are stale', async () => {
+    jest.useFakeTimers();
+    const { device } = createDevice();
+    device.backend.areListenersStale = true;
+    await addCutting(await device.launch());
+
+    await jest.advanceTimersByTimeAsync(LISTENER_TIMEOUT_MS);
+
+    expect(device.backend.uploadCount).toBe(0);
+  });
+
   it('reports a full disk, and downloads the record once there is space', async () => {
     const { first, second, cuttingId } = await launchPair(environment);
     second.services.storage.writeFaults.error = new Error('ENOSPC');

@@ -29,7 +29,10 @@ export async function renameCutting(device: SyncDevice, cuttingId: string, paren
   await device.store.dispatch(editCutting(cuttingId, { parentPlant }));
 }
 
-/** Reconnects and syncs each device in order, then lets the earlier ones download the rest. */
+/**
+ * Reconnects and syncs each device in order, then lets the earlier ones download the rest. Devices
+ * never start together, because the emulator can lose a write that commits while a listener starts.
+ */
 export async function syncInOrder(...devices: SyncDevice[]): Promise<void> {
   for (const device of [...devices, ...devices.slice(0, -1)]) {
     device.setOnline(true);
