@@ -1,21 +1,31 @@
+import { isEmptyAggregate } from '../domain/aggregate';
 import type { SyncConnection } from '../services/SyncBackend';
 import { EMPTY_ACCOUNT_STATE } from '../store/documents/syncMeta';
 import { selectStoredAggregates } from '../store/library/librarySelectors';
+import type { RootState } from '../store/types';
 import { finishAccountDeletion } from './pendingDeletions';
 import { isAcknowledged, resetAcknowledgements } from './rules/acknowledgements';
+import { findRecords } from './rules/aggregateRecords';
 import { rethrowAs, SyncError } from './SyncError';
 import { getMeta, rewriteLibrary, writeMeta, type SyncRun } from './SyncRun';
 
+/** Detects a reset `syncMeta` by the traces of an earlier sync. */
+function wasOwnerLost(state: RootState, connection: SyncConnection): boolean {
+  return (
+    (state.library.quarantineCount > 0 && connection.getSessionUid() !== null) ||
+    selectStoredAggregates(state).some(
+      aggregate => findRecords(aggregate, isAcknowledged).length > 0,
+    )
+  );
+}
+
 /** Throws when the records on this device may belong to a platform account other than `accountId`. */
-function assertOwner(run: SyncRun, accountId: string): void {
+function assertOwner(run: SyncRun, connection: SyncConnection, accountId: string): void {
+  const state = run.getState();
   const { ownerAccountId } = getMeta(run);
-  const aggregates = selectStoredAggregates(run.getState());
-  // Acknowledged records without an owner mean that the metadata was lost.
-  const hasOtherOwner =
-    ownerAccountId === null
-      ? aggregates.some(({ cutting }) => cutting && isAcknowledged(cutting))
-      : ownerAccountId !== accountId && aggregates.some(({ cutting }) => cutting !== null);
-  if (hasOtherOwner) {
+  const mayHaveOtherOwner =
+    ownerAccountId === null ? wasOwnerLost(state, connection) : ownerAccountId !== accountId;
+  if (mayHaveOtherOwner && !selectStoredAggregates(state).every(isEmptyAggregate)) {
     throw new SyncError('account_changed');
   }
 }
@@ -33,7 +43,7 @@ async function signIn(
     throw new SyncError(identity.requiresConsent ? 'sign_in_required' : 'identity_unavailable');
   }
   const { provider, token, accountId } = identityToken;
-  assertOwner(run, accountId);
+  assertOwner(run, connection, accountId);
   run.cancellation.throwIfCancelled();
   const uid = await connection.signIn({ provider, token }).catch(rethrowAs('identity_unavailable'));
   if (uid !== getMeta(run).pendingDeletionUid) {
@@ -50,7 +60,7 @@ export async function confirmAccount(run: SyncRun, connection: SyncConnection): 
   const meta = getMeta(run);
   const currentAccountId = await identity.getAccountId().catch(rethrowAs('identity_unavailable'));
   if (currentAccountId !== null) {
-    assertOwner(run, currentAccountId);
+    assertOwner(run, connection, currentAccountId);
   } else if (!identity.requiresConsent) {
     throw new SyncError('identity_unavailable');
   }

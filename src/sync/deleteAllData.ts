@@ -1,16 +1,13 @@
-import { DEFAULT_DOCUMENTS } from '../store/documents/documentsSlice';
 import { updateDocument } from '../store/documents/documentThunks';
 import { EMPTY_ACCOUNT_STATE } from '../store/documents/syncMeta';
-import { noticeDismissed } from '../store/feedback/feedbackSlice';
-import { clearLibrary } from '../store/library/loadLibrary';
-import { clearPhotoFiles } from '../store/photos/photoFileThunks';
 import type { AppThunk } from '../store/types';
+import { clearLocalData } from './clearLocalData';
 import { runWithSyncSuspended } from './syncThunks';
 
 /**
  * Erases the library and its photos, turns sync off, and queues the deletion of the account and the
- * mirrored photos, which the engine runs once it is online. Preferences and the store's purchase
- * are kept. A repeated call finishes a failed one.
+ * mirrored photos, which the engine runs once it is online. The user's settings and the store's
+ * purchase are kept. A repeated call finishes a failed one.
  */
 export function deleteAllData(): AppThunk<Promise<boolean>> {
   return runWithSyncSuspended(async (dispatch, getState, { services }) => {
@@ -21,6 +18,7 @@ export function deleteAllData(): AppThunk<Promise<boolean>> {
     const pendingDeletions = canDeleteAccount
       ? {
           pendingDeletionUid: uid,
+          hasRequestedDeletion: false,
           pendingMirrorAccountId: services.mediaStore.mirror && ownerAccountId,
         }
       : {};
@@ -32,11 +30,7 @@ export function deleteAllData(): AppThunk<Promise<boolean>> {
         lastError: null,
       }),
     );
-    // A pending Undo would restore records.
-    dispatch(noticeDismissed());
-    await dispatch(clearLibrary());
-    await dispatch(clearPhotoFiles());
-    await dispatch(updateDocument('draft', DEFAULT_DOCUMENTS.draft));
+    await dispatch(clearLocalData());
     await dispatch(updateDocument('syncMeta', { ownerAccountId: null }));
   }, 'deleteAll.failed');
 }

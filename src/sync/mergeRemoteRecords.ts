@@ -1,4 +1,4 @@
-import { applyRecordSet, getCuttingId } from '../domain/aggregate';
+import { applyRecordSet, getCuttingId, mergeRecordSets } from '../domain/aggregate';
 import { createRecordFinder } from '../domain/changes';
 import { PORTABLE_SCHEMAS, toLocalRecord } from '../domain/portableRecords';
 import type { CollectionName, LibraryRecord } from '../domain/records';
@@ -8,6 +8,7 @@ import { createAggregateGetter } from '../store/library/librarySelectors';
 import { yieldToEventLoop } from '../store/yieldToEventLoop';
 import { createAcknowledgedFields } from './rules/acknowledgements';
 import { mergeRecord } from './rules/mergeRecord';
+import { restoreChildRecords } from './rules/restoreChildRecords';
 import { getMeta, splitIntoChunks, writeAggregates, writeMeta, type SyncRun } from './SyncRun';
 
 /** Records validated and stored between two yields to the UI. */
@@ -38,7 +39,16 @@ export function storeRemoteRecords(
       const merged = local ? mergeRecord(local, remote, events, context) : remote;
       return merged === local ? [] : [merged];
     });
-    return applyRecordSet({ [collection]: changedRecords }, getAggregate);
+    const restoredSets =
+      collection === 'cuttings'
+        ? changedRecords.map(cutting =>
+            restoreChildRecords(getAggregate(cutting.id), cutting, context),
+          )
+        : [];
+    return applyRecordSet(
+      mergeRecordSets([{ [collection]: changedRecords }, ...restoredSets]),
+      getAggregate,
+    );
   });
 }
 

@@ -8,8 +8,15 @@ export async function finishAccountDeletion(
   connection: SyncConnection,
 ): Promise<void> {
   const { pendingDeletionUid } = getMeta(run);
-  if (pendingDeletionUid !== null && pendingDeletionUid === connection.getSessionUid()) {
+  if (pendingDeletionUid === null) {
+    return;
+  }
+  if (connection.getSessionUid() === pendingDeletionUid) {
+    await writeMeta(run, { hasRequestedDeletion: true });
     await connection.deleteAccount(pendingDeletionUid);
+  }
+  // The server ends the session last, so this also holds when the app was killed during the call.
+  if (getMeta(run).hasRequestedDeletion && connection.getSessionUid() === null) {
     await writeMeta(run, { pendingDeletionUid: null });
   }
 }

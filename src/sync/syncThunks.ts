@@ -3,14 +3,13 @@ import { updateDocument } from '../store/documents/documentThunks';
 import { logDiagnostic } from '../store/documents/logDiagnostic';
 import { EMPTY_ACCOUNT_STATE } from '../store/documents/syncMeta';
 import { showNotice } from '../store/feedback/feedbackThunks';
-import { clearLibrary } from '../store/library/loadLibrary';
-import { clearPhotoFiles } from '../store/photos/photoFileThunks';
 import {
   syncRequested,
   syncStatusChanged,
   syncSuspended,
 } from '../store/syncStatus/syncStatusSlice';
 import type { AppThunk } from '../store/types';
+import { clearLocalData } from './clearLocalData';
 
 /** Runs `operation` with the engine stopped, then restarts it. Resolves to false on failure. */
 export function runWithSyncSuspended(
@@ -64,8 +63,7 @@ export function replaceLocalData(): AppThunk<Promise<boolean>> {
   return runWithSyncSuspended(async dispatch => {
     // The cursors go first, so an interruption cannot leave them ahead of the stored records.
     await dispatch(updateDocument('syncMeta', { ...EMPTY_ACCOUNT_STATE, lastError: null }));
-    await dispatch(clearLibrary());
-    await dispatch(clearPhotoFiles());
+    await dispatch(clearLocalData());
   });
 }
 

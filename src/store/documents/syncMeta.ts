@@ -44,6 +44,8 @@ export const syncMetaSchema = accountStateSchema.extend({
   ownerAccountId: z.string().nullable().default(null),
   /** The uid that `deleteAccount` has yet to delete. */
   pendingDeletionUid: z.string().nullable().default(null),
+  /** True once `deleteAccount` has been called for `pendingDeletionUid`. */
+  hasRequestedDeletion: z.boolean().default(false),
   /** The platform account whose mirrored photo files have yet to be deleted. */
   pendingMirrorAccountId: z.string().nullable().default(null),
   /** The library's quarantine count when `cursors` were last reset. */

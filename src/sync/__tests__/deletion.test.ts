@@ -3,13 +3,23 @@ import { addCutting, getAggregate } from '../../../dev/testing/cuttings';
 import { MemoryEnvironment } from '../../../dev/testing/sync/MemoryEnvironment';
 import { launchDevice, SyncDevice } from '../../../dev/testing/sync/SyncDevice';
 import { isLive } from '../../domain/records';
-import { deleteCutting, logEvent } from '../../store/library/cuttingThunks';
+import { createExportUri } from '../../store/backup/temporaryFiles';
+import { selectPreferences, updatePreferences } from '../../store/documents/documentThunks';
+import { deleteCutting, deleteEvent, logEvent } from '../../store/library/cuttingThunks';
 import { updateAggregates } from '../../store/library/updateAggregates';
 import { addPhotos, pickPhotos } from '../../store/photos/photoThunks';
 import { selectIsDeletionPending } from '../../store/syncStatus/syncSelectors';
 import { deleteAllData } from '../deleteAllData';
 import { setSyncEnabled } from '../syncThunks';
-import { launchPair, restoreAggregate, syncInOrder } from './syncFixtures';
+import {
+  createMemoryDevice,
+  launchPair,
+  MINUTE_MS,
+  renameCutting,
+  restoreAggregate,
+  syncInOrder,
+  type DevicePair,
+} from './syncFixtures';
 
 let environment: MemoryEnvironment;
 
@@ -25,6 +35,10 @@ function waitForPurge(device: SyncDevice): Promise<void> {
 function advanceDays(dayCount: number, ...devices: SyncDevice[]): void {
   environment.server.advanceDays(dayCount);
   devices.forEach(device => device.services.clock.setNow(environment.getNow()));
+}
+
+async function addPhoto({ store }: SyncDevice, cuttingId: string): Promise<void> {
+  await store.dispatch(addPhotos(cuttingId, await store.dispatch(pickPhotos('camera'))));
 }
 
 describe('the local purge', () => {
@@ -102,13 +116,45 @@ describe('the local purge', () => {
   });
 });
 
+describe('a deletion that a later edit overrules', () => {
+  async function deleteThenEdit({ first, second, cuttingId }: DevicePair): Promise<void> {
+    second.setOnline(false);
+    first.advanceClock(MINUTE_MS);
+    await first.store.dispatch(deleteCutting(cuttingId));
+    second.advanceClock(2 * MINUTE_MS);
+    await renameCutting(second, cuttingId, 'Edited');
+    await syncInOrder(first, second);
+  }
+
+  it('does not restore an event that was deleted before the cutting', async () => {
+    const pair = await launchPair(environment);
+    const { first, cuttingId } = pair;
+    await first.store.dispatch(logEvent(cuttingId, { type: 'new_leaf' }));
+    const eventId = getAggregate(first, cuttingId).events[0]?.id ?? '';
+    await first.store.dispatch(deleteEvent(cuttingId, eventId));
+
+    await deleteThenEdit(pair);
+
+    expect(getAggregate(first, cuttingId).events.map(isLive)).toEqual([false]);
+  });
+
+  it('does not restore a photo or its event, whose files are gone', async () => {
+    const pair = await launchPair(environment);
+    const { first, cuttingId } = pair;
+    await addPhoto(first, cuttingId);
+
+    await deleteThenEdit(pair);
+
+    const { photos, events } = getAggregate(first, cuttingId);
+    expect([...photos, ...events].map(isLive)).toEqual([false, false]);
+  });
+});
+
 describe('delete all data', () => {
   async function launchWithMirroredPhoto(): Promise<SyncDevice> {
     const device = await launchDevice(environment);
     const cuttingId = await addCutting(device);
-    await device.store.dispatch(
-      addPhotos(cuttingId, await device.store.dispatch(pickPhotos('camera'))),
-    );
+    await addPhoto(device, cuttingId);
     await device.waitUntil(() => getAggregate(device, cuttingId).photos[0]?.syncState !== 'local');
     return device;
   }
@@ -137,6 +183,62 @@ describe('delete all data', () => {
     await (await device.launch()).waitUntil(state => !selectIsDeletionPending(state));
 
     expect(mirror.container.contentByPhotoId.size).toBe(0);
+  });
+
+  it('removes an exported file', async () => {
+    const { store, services } = await launchDevice(environment);
+    await services.fileSystem.writeText(await store.dispatch(createExportUri('a.csv')), 'Pothos');
+
+    await store.dispatch(deleteAllData());
+
+    expect(services.fileSystem.listFiles()).toEqual([]);
+  });
+
+  it('resets only the preferences that describe the library', async () => {
+    const { store } = await launchDevice(environment);
+    await store.dispatch(updatePreferences({ theme: 'dark' }));
+    const expectedPreferences = selectPreferences(store.getState());
+    await store.dispatch(
+      updatePreferences({
+        dismissedQuarantineCount: 1,
+        lastBackupAt: environment.getNow(),
+        remindersResumeDate: '2099-01-01',
+      }),
+    );
+
+    await store.dispatch(deleteAllData());
+
+    expect(selectPreferences(store.getState())).toEqual(expectedPreferences);
+  });
+
+  it('stops waiting for an account deletion that finished after the app was killed', async () => {
+    const { backend, device } = createMemoryDevice(environment);
+    await (await device.launch()).waitForSync();
+    const { uid } = device;
+    backend.functionFaults.error = new Error('No response');
+    await device.store.dispatch(deleteAllData());
+    await device.waitForError('server_unreachable');
+    environment.server.deleteAccount(uid);
+    backend.sessionUid = null;
+
+    await (await device.launch()).waitUntil(() => device.meta.lastError === null);
+
+    expect(device.meta.pendingDeletionUid).toBeNull();
+  });
+
+  it('deletes the account at the next sign-in when the session was lost before the request', async () => {
+    const { backend, device } = createMemoryDevice(environment);
+    await (await device.launch()).waitForSync();
+    const { uid } = device;
+    device.setOnline(false);
+    await device.store.dispatch(deleteAllData());
+    backend.sessionUid = null;
+
+    await device.store.dispatch(setSyncEnabled(true));
+    device.setOnline(true);
+    await device.waitForSync();
+
+    expect(await environment.hasAccount(uid)).toBe(false);
   });
 
   it('tells the user when the photo files cannot be removed', async () => {

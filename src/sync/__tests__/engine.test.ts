@@ -1,13 +1,11 @@
-import { FakeIdentity } from '../../../dev/fakes/FakeIdentity';
 import { addCutting, getAggregate, unlockApp } from '../../../dev/testing/cuttings';
 import { MemoryEnvironment } from '../../../dev/testing/sync/MemoryEnvironment';
-import { launchDevice, SyncDevice } from '../../../dev/testing/sync/SyncDevice';
+import { launchDevice } from '../../../dev/testing/sync/SyncDevice';
 import { updateDocument } from '../../store/documents/documentThunks';
 import { selectIsUnlocked } from '../../store/purchase/purchaseSelectors';
 import { LISTENER_TIMEOUT_MS } from '../RecordListeners';
 import { getRetryDelay } from '../retryDelay';
-import { setSyncEnabled } from '../syncThunks';
-import { launchPair, renameCutting } from './syncFixtures';
+import { createMemoryDevice, launchPair, renameCutting } from './syncFixtures';
 
 let environment: MemoryEnvironment;
 
@@ -17,120 +15,13 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-function createDevice(identity = new FakeIdentity()) {
-  const backend = environment.createBackend();
-  return { backend, device: new SyncDevice(environment, identity, backend) };
-}
-
-describe('identity', () => {
-  it('keeps working locally when the function refuses, and uploads nothing anonymously', async () => {
-    const { backend, device } = createDevice();
-    backend.functionFaults.error = new Error('Refused');
-    await device.launch();
-    await addCutting(device);
-
-    await device.waitForError('identity_unavailable');
-
-    expect(backend.hasSignedInAnonymously).toBe(true);
-    expect(device.backend.uploadCount).toBe(0);
-    expect(device.store.getState().syncStatus.isActive).toBe(false);
-  });
-
-  it('starts when the user signs in to iCloud', async () => {
-    const { device } = createDevice(new FakeIdentity(null));
-    await device.launch();
-    await device.waitForError('identity_unavailable');
-
-    device.services.identity.switchAccount('grower');
-    await device.waitForSync();
-
-    expect(device.meta.lastError).toBeNull();
-  });
-
-  it('reuses the stored session at the next launch', async () => {
-    const device = await launchDevice(environment);
-
-    await (await device.launch()).waitForSync();
-
-    expect(device.services.identity.tokenRequestCount).toBe(1);
-  });
-
-  it('checks the account on resume, before photos are mirrored', async () => {
-    const { first } = await launchPair(environment);
-    first.services.identity.loginName = 'someone else';
-
-    first.services.device.emitResume();
-
-    expect(first.store.getState().syncStatus.isActive).toBe(false);
-    await first.waitForError('account_changed');
-  });
-
-  it('withdraws the question when the owner signs in again', async () => {
-    const { first } = await launchPair(environment);
-    const { identity } = first.services;
-    const ownerLoginName = identity.loginName;
-    identity.switchAccount('someone else');
-    await first.waitUntil(state => state.syncStatus.decision);
-
-    identity.switchAccount(ownerLoginName);
-    await first.waitForSync();
-
-    expect(first.store.getState().syncStatus.decision).toBeNull();
-  });
-
-  it('asks before uploading synced records whose owner is no longer stored', async () => {
-    const { first } = await launchPair(environment);
-    first.stop();
-    first.services.storage.values.set('snipling/document/syncMeta', '{corrupt');
-    first.services.identity.loginName = 'someone else';
-
-    await (await first.launch()).waitForError('account_changed');
-
-    expect(environment.server.accounts.size).toBe(1);
-  });
-
-  it('requests no token where that needs consent, until the user turns sync on', async () => {
-    const { device } = createDevice(new FakeIdentity('grower', true));
-    await device.launch();
-    await device.waitUntil(() => device.meta.hasSignedInAnonymously);
-    expect(device.services.identity.tokenRequestCount).toBe(0);
-
-    await device.store.dispatch(setSyncEnabled(true));
-    await device.waitForSync();
-
-    expect(device.services.identity.tokenRequestCount).toBe(1);
-  });
-
-  it('shows no consent sheet at launch after the user dismissed it', async () => {
-    const { device } = createDevice(new FakeIdentity(null, true));
-    await device.launch();
-    await device.store.dispatch(setSyncEnabled(true));
-    await device.waitForError('sign_in_required');
-    await device.store.dispatch(updateDocument('syncMeta', { lastError: null }));
-
-    await (await device.launch()).waitForError('sign_in_required');
-
-    expect(device.services.identity.tokenRequestCount).toBe(1);
-  });
-
-  it('does not connect at launch while sync is off', async () => {
-    const device = await launchDevice(environment);
-    await device.store.dispatch(setSyncEnabled(false));
-    const { connectionCount } = device.backend;
-
-    await device.launch();
-
-    expect(device.backend.connectionCount).toBe(connectionCount);
-  });
-});
-
 describe('retries', () => {
   it('doubles the delay up to five minutes', () => {
     expect([0, 1, 2, 30].map(getRetryDelay)).toEqual([2_000, 4_000, 8_000, 300_000]);
   });
 
   it('uploads after the backoff once the server answers again', async () => {
-    const { backend, device } = createDevice();
+    const { backend, device } = createMemoryDevice(environment);
     await (await device.launch()).waitForSync();
     jest.useFakeTimers();
     backend.faults.error = new Error('Unreachable');
@@ -145,7 +36,7 @@ describe('retries', () => {
   });
 
   it('returns to the shortest delay after a completed transfer', async () => {
-    const { backend, device } = createDevice();
+    const { backend, device } = createMemoryDevice(environment);
     await (await device.launch()).waitForSync();
     jest.useFakeTimers();
 
@@ -163,7 +54,7 @@ describe('retries', () => {
 
   it('reports no completed sync, and then an error, while the listeners stay stale', async () => {
     jest.useFakeTimers();
-    const { device } = createDevice();
+    const { device } = createMemoryDevice(environment);
     device.backend.areListenersStale = true;
     await device.launch();
 
@@ -174,7 +65,7 @@ describe('retries', () => {
 
   it('uploads nothing while the listeners are stale', async () => {
     jest.useFakeTimers();
-    const { device } = createDevice();
+    const { device } = createMemoryDevice(environment);
     device.backend.areListenersStale = true;
     await addCutting(await device.launch());
 
@@ -247,7 +138,7 @@ describe('purchase reports', () => {
   });
 
   it('keeps the unlock and syncs records while verification is unreachable', async () => {
-    const { backend, device } = createDevice();
+    const { backend, device } = createMemoryDevice(environment);
     await (await device.launch()).waitForSync();
     backend.functionFaults.error = new Error('Unreachable');
 

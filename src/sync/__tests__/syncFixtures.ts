@@ -1,5 +1,7 @@
+import type { FakeIdentity } from '../../../dev/fakes/FakeIdentity';
 import { addCutting } from '../../../dev/testing/cuttings';
-import { launchDevice, type SyncDevice } from '../../../dev/testing/sync/SyncDevice';
+import type { MemoryEnvironment } from '../../../dev/testing/sync/MemoryEnvironment';
+import { launchDevice, SyncDevice } from '../../../dev/testing/sync/SyncDevice';
 import type { SyncEnvironment } from '../../../dev/testing/sync/SyncEnvironment';
 import type { StoredAggregate } from '../../domain/aggregate';
 import { editCutting } from '../../store/library/cuttingThunks';
@@ -12,6 +14,12 @@ export interface DevicePair {
   first: SyncDevice;
   second: SyncDevice;
   cuttingId: string;
+}
+
+/** Returns a device that is not launched yet, and its backend for injecting faults. */
+export function createMemoryDevice(environment: MemoryEnvironment, identity?: FakeIdentity) {
+  const backend = environment.createBackend();
+  return { backend, device: new SyncDevice(environment, identity, backend) };
 }
 
 /** Two online devices of one user, both holding a cutting named "Pothos" with two reminders. */
