@@ -1,6 +1,6 @@
 import { yieldToEventLoop } from './yieldToEventLoop';
 
-const SLICE_DURATION_MS = 12;
+const SLICE_DURATION_MS = 8;
 
 export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) {
