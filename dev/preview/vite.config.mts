@@ -25,7 +25,7 @@ const PREBUNDLED_MODULES = [
   'react-error-boundary',
   'react-hook-form',
   'react-i18next',
-  'react-native-calendars',
+  'react-native-calendars/src/calendar',
   'react-native-gesture-handler',
   'react-native-gesture-handler/ReanimatedSwipeable',
   'react-native-paper',

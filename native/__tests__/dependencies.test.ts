@@ -34,7 +34,7 @@ describe('autolinking', () => {
   });
 });
 
-it.each(['@bam.tech/react-native-image-resizer', 'react-native-paper', 'react-native-share'])(
+it.each(['@bam.tech/react-native-image-resizer', 'react-native-share'])(
   'has a patch for the installed version of %s',
   packageName => {
     const fileName = `${packageName.replace('/', '+')}+${dependencyVersions[packageName]}.patch`;

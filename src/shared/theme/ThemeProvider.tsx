@@ -1,11 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  ThemeProvider as PaperThemeProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import { ThemeProvider as PaperThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
 
 import { darkTheme, lightTheme, type Theme } from './themes';
 import { ThemeContext } from './useTheme';
@@ -15,10 +11,10 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
-function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+function createPaperTheme(baseTheme: MD3Theme, { isDark, colors }: Theme): MD3Theme {
   return {
     ...baseTheme,
+    dark: isDark,
     colors: {
       ...baseTheme.colors,
       primary: colors.primary,
@@ -39,7 +35,9 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
-  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  // Importing Paper's theme constants instead would bundle the whole library.
+  const baseTheme = usePaperTheme();
+  const paperTheme = useMemo(() => createPaperTheme(baseTheme, theme), [baseTheme, theme]);
 
   return (
     <ThemeContext value={theme}>

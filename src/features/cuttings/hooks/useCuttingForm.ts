@@ -1,4 +1,4 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ export function useCuttingForm(defaultValues: CuttingFormValues, editedCutting?:
 
   const resolver = useMemo(
     () =>
-      standardSchemaResolver(
+      zodResolver(
         createCuttingFormSchema(latestStartDate, {
           nameRequired: t('error.nameRequired'),
           nameTooLong: t('error.tooLong', { max: LIMITS.nameLength }),

@@ -2,7 +2,8 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+// The package's index also bundles its agenda and timeline with moment and lodash, 0.4 MB in all.
+import Calendar from 'react-native-calendars/src/calendar';
 import { toInstant, type CalendarDate } from '../../../domain/calendar';
 import { REMINDER_KINDS } from '../../../domain/records';
 import { getTasksOnDate, listDates, type Task } from '../../../domain/tasks';
