@@ -42,7 +42,10 @@ async function runDevServers(): Promise<void> {
     });
   }
 
-  const emulatorStartup = startDevEmulators();
+  let isStarting = true;
+  const emulatorStartup = startDevEmulators().finally(() => {
+    isStarting = false;
+  });
   const servers = concurrently(
     [
       { name: 'metro', command: `react-native start --no-interactive --port ${metroPort}` },
@@ -53,6 +56,9 @@ async function runDevServers(): Promise<void> {
   await Promise.allSettled([servers.result]);
   process.exitCode = isInterrupted ? 0 : 1;
 
+  if (isStarting) {
+    console.log('The emulators are still starting, and stop as soon as they are up.');
+  }
   const emulators = await emulatorStartup;
   if (emulators) {
     console.log(`Saving the emulators' data to ${EMULATOR_DATA_DIRECTORY}/`);
