@@ -9,6 +9,10 @@ test('settings', async ({ page, openApp, captureScreenshot }) => {
   await page.getByRole('button', { name: /^Theme/ }).evaluate(row => row.scrollIntoView());
   await captureScreenshot('settings-middle');
 
+  await page.getByRole('button', { name: /^Theme/ }).click();
+  await captureScreenshot('settings-theme-sheet');
+  await page.getByRole('radio', { name: 'Same as phone' }).click();
+
   await page.getByRole('button', { name: /^Language/ }).click();
   await captureScreenshot('settings-language-sheet');
   await page.getByRole('radio', { name: 'Same as phone' }).click();

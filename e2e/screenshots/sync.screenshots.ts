@@ -45,6 +45,34 @@ test('first sync of a large library', async ({ page, openApp, captureScreenshot 
   await captureScreenshot('sync-progress');
 });
 
+test('sync errors', async ({ page, openApp, captureScreenshot }) => {
+  await openApp({ sync: 'memory' });
+  await waitForSync(page);
+  await openSyncSettings(page);
+  for (const lastError of ['server_unreachable', 'clock_ahead', 'record_refused']) {
+    await page.evaluate(code => {
+      const { store } = window.preview;
+      const syncMeta = { ...store.getState().documents.syncMeta, lastError: code };
+      store.dispatch({ type: 'documents/documentsChanged', payload: { syncMeta } });
+    }, lastError);
+    await captureScreenshot(`sync-${lastError.replace('_', '-')}`);
+  }
+
+  await page.evaluate(() =>
+    window.preview.store.dispatch({
+      type: 'syncStatus/syncStatusChanged',
+      payload: { decision: 'records_missing' },
+    }),
+  );
+  await captureScreenshot('sync-records-missing');
+});
+
+test('sync without Firebase settings', async ({ page, openApp, captureScreenshot }) => {
+  await openApp({ sync: 'off' });
+  await openSyncSettings(page);
+  await captureScreenshot('sync-not-configured');
+});
+
 test('sync on Android', async ({ page, openApp, captureScreenshot }) => {
   await openApp({ sync: 'memory', platform: 'android' });
   await openSyncSettings(page);

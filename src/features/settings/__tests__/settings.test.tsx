@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { addCutting } from '../../../../dev/testing/cuttings';
 import { launchApp } from '../../../../dev/testing/launchApp';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -19,6 +19,12 @@ async function shareDiagnosticsText() {
   await waitFor(() => expect(app.services.sharer.sharedTexts).toHaveLength(1));
   return app.services.sharer.sharedTexts[0];
 }
+
+it('counts the active cuttings', async () => {
+  await act(() => addCutting(app));
+
+  expect(await screen.findByText('1 active')).toBeOnTheScreen();
+});
 
 it('applies the chosen theme', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Theme, Same as phone' }));

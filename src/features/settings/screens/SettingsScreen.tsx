@@ -14,6 +14,7 @@ import { DeleteAllDataRow } from '../../sync/components/DeleteAllDataRow';
 import { SyncSection } from '../../sync/components/SyncSection';
 import { AboutSection } from '../components/AboutSection';
 import { AppearanceSection } from '../components/AppearanceSection';
+import { LibrarySummaryCard } from '../components/LibrarySummaryCard';
 import { SettingsSection } from '../components/SettingsSection';
 
 export function SettingsScreen() {
@@ -24,6 +25,7 @@ export function SettingsScreen() {
   return (
     <Screen header={<Header title={t('app:tabs.Settings')} />}>
       <ScreenScrollView ref={scrollViewRef}>
+        <LibrarySummaryCard />
         <SyncSection />
         <NotificationSection />
         <AppearanceSection />
