@@ -59,8 +59,12 @@ export async function catchUp(session: SyncSession): Promise<void> {
   setStatus(session, { phase: 'syncing' });
   await refreshServerTime(session);
   const { serverTime } = session;
-  const { caughtUpAt } = getMeta(session);
-  const isReconciling = caughtUpAt !== null && serverTime - caughtUpAt >= TOMBSTONE_RETENTION_MS;
+  const { caughtUpAt, firstDownloadAt } = getMeta(session);
+  if (firstDownloadAt === null) {
+    await writeMeta(session, { firstDownloadAt: serverTime });
+  }
+  const libraryAgeMs = serverTime - (caughtUpAt ?? firstDownloadAt ?? serverTime);
+  const isReconciling = libraryAgeMs >= TOMBSTONE_RETENTION_MS;
 
   const syncedAtById = await downloadRecords(session, isReconciling);
   if (isReconciling) {

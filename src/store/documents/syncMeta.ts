@@ -22,6 +22,8 @@ const accountStateSchema = z.object({
   uid: z.string().nullable().default(null),
   /** Per collection, the server time up to which records are stored on this device. */
   cursors: z.record(z.enum(COLLECTION_NAMES), instantSchema).default({}),
+  /** The server time at which the first download began. */
+  firstDownloadAt: instantSchema.nullable().default(null),
   /** The server time of the last complete download. */
   caughtUpAt: instantSchema.nullable().default(null),
   /** The app version that skipped an invalid remote record. A later version downloads it again. */

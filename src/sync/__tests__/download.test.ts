@@ -1,12 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 import { generateLibrary, LIBRARY_SIZES } from '../../../dev/sampleData/generateLibrary';
-import { getAggregate, getReminder } from '../../../dev/testing/cuttings';
+import { addCutting, getAggregate, getReminder } from '../../../dev/testing/cuttings';
 import { MemoryEnvironment } from '../../../dev/testing/sync/MemoryEnvironment';
-import { launchDevice } from '../../../dev/testing/sync/SyncDevice';
+import { launchDevice, SyncDevice } from '../../../dev/testing/sync/SyncDevice';
 import { addCalendarDays } from '../../domain/calendar';
 import { toPortableRecord } from '../../domain/portableRecords';
 import { commitAction } from '../../store/library/commitAction';
-import { logEvent } from '../../store/library/cuttingThunks';
+import { deleteCutting, logEvent } from '../../store/library/cuttingThunks';
 import { updateAggregates } from '../../store/library/updateAggregates';
 import { RECONCILE_DELAY_MS } from '../../store/notifications/watchNotifications';
 import type { SyncProgress } from '../../store/syncStatus/syncStatusSlice';
@@ -58,6 +58,26 @@ describe('a first upload', () => {
     await (await device.launch()).waitForSync();
 
     expect(device.backend.downloadCount).toBe(0);
+  });
+});
+
+describe('a first download', () => {
+  it('drops a cutting that was purged while it stayed interrupted', async () => {
+    const first = await launchDevice(environment);
+    await addCutting(first, { parentPlant: 'Kept' });
+    const purgedId = await addCutting(first, { parentPlant: 'Purged' });
+    await first.waitForSync();
+    const second = new SyncDevice(environment, first.services.identity);
+    await (await second.launch()).waitForCutting(purgedId);
+    second.setOnline(false);
+    expect(second.meta.caughtUpAt).toBeNull();
+    await first.store.dispatch(deleteCutting(purgedId));
+    await first.waitForSync();
+    environment.server.advanceDays(32);
+
+    await syncInOrder(second);
+
+    expect(second.getPlantNames()).toEqual(['Kept']);
   });
 });
 
