@@ -14,7 +14,7 @@ import { forEachInSlices } from '../timeSlices';
 import type { AppThunk, RootState } from '../types';
 import type { Job } from './job';
 
-const RECORDS_PER_BATCH = 200;
+const RECORDS_PER_BATCH = 400;
 
 /** Yields whole cuttings, so that each is restored completely or not at all. */
 function* generateBatches(aggregates: readonly BackupAggregate[]): Generator<BackupAggregate[]> {
