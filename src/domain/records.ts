@@ -54,7 +54,7 @@ export const calendarDateSchema = z.string().date();
 /** `HH:mm`, on the 24-hour clock. */
 export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const methodSchema = z.enum(METHODS);
-export const stageSchema = z.custom<Stage>(
+const stageSchema = z.custom<Stage>(
   value => STAGES.some(stage => stage === value),
   'Expected an integer stage from 1 to 8',
 );

@@ -6,7 +6,7 @@ jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
 }));
 
-function subscribe() {
+function subscribeToChanges() {
   const connectivity = createPhoneConnectivity();
   const listener = jest.fn();
   connectivity.subscribeToChanges(listener);
@@ -21,7 +21,7 @@ it.each([
   [null, true],
   [false, false],
 ])('maps isConnected %s to isOnline %s', (isConnected, expected) => {
-  const { connectivity, emitState } = subscribe();
+  const { connectivity, emitState } = subscribeToChanges();
 
   emitState({ isConnected });
 
@@ -29,7 +29,7 @@ it.each([
 });
 
 it('ignores a state that leaves isOnline unchanged', () => {
-  const { listener, emitState } = subscribe();
+  const { listener, emitState } = subscribeToChanges();
 
   [true, false, false, true, true].forEach(isConnected => emitState({ isConnected }));
 

@@ -21,7 +21,7 @@ export function selectNotificationPermission(state: RootState): NotificationPerm
 }
 
 /** Shows the system prompt, if the system still offers one. Never rejects. */
-export function requestNotificationPermission(): AppThunk<Promise<void>> {
+function requestNotificationPermission(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { notifier } }) => {
     if (getState().notifications.isRequestingPermission) {
       return;

@@ -28,7 +28,7 @@ import { deleteReminder, pauseReminder, saveReminder } from '../../reminders/rem
 jest.useFakeTimers();
 
 const FIRST_NOTIFICATION = '2027-03-06 09:00 Water change: Pothos';
-const archive = (cuttingId: string) =>
+const archiveAsGiven = (cuttingId: string) =>
   archiveCutting(cuttingId, { outcome: 'given', failureReason: null });
 
 async function launchReconciled(...parameters: Parameters<typeof launchWithReminder>) {
@@ -130,7 +130,7 @@ describe('after a change', () => {
   });
 
   it.each<[string, (cuttingId: string, reminderId: string) => CommitThunk]>([
-    ['archiving the cutting', archive],
+    ['archiving the cutting', archiveAsGiven],
     ['deleting the cutting', deleteCutting],
     ['pausing the reminder', pauseReminder],
     ['deleting the reminder', deleteReminder],
@@ -145,7 +145,7 @@ describe('after a change', () => {
 
   it('reschedules on unarchiving', async () => {
     const { app, cuttingId } = await launchReconciled();
-    await app.store.dispatch(archive(cuttingId));
+    await app.store.dispatch(archiveAsGiven(cuttingId));
     await runReconciler();
 
     await app.store.dispatch(unarchiveCutting(cuttingId));
