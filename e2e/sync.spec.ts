@@ -3,6 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { setOnline, waitForSync } from './support/sync';
 import { expect, reloadApp, test } from './support/test';
 
+// Each test drives two apps and the emulators.
+test.describe.configure({ timeout: 180_000 });
+
 async function addCutting(page: Page, parentPlant: string, hasPhoto = false): Promise<void> {
   await page
     .getByRole('button', { name: /^Add (your first )?cutting$/ })
@@ -76,9 +79,11 @@ test('acceptance check 10: a purchase lifts the limit on both devices, and Resto
 }) => {
   const user = randomUUID();
   const secondPage = await context.newPage();
-  await openApp({ user, sample: 'demo' });
-  await addCutting(page, 'Fifth');
-  await goBack(page);
+  await openApp({ user });
+  for (const parentPlant of ['First', 'Second', 'Third', 'Fourth', 'Fifth']) {
+    await addCutting(page, parentPlant);
+    await goBack(page);
+  }
   await waitForSync(page);
   await openApp({ user, device: 'b' }, secondPage);
   await waitForSync(secondPage);
