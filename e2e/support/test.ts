@@ -2,6 +2,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import path from 'node:path';
 import type { PreviewParameters } from '../../dev/preview/parameters';
 import type {} from '../../dev/preview/Preview';
+import { findPageDefects } from './pageDefects';
 
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
 
@@ -17,7 +18,10 @@ interface PreviewFixtures {
   browserErrors: string[];
   /** Opens the app alone. Pass `targetPage` (from `context.newPage()`) for a second device. */
   openApp: (parameters?: PreviewParameters, targetPage?: Page) => Promise<void>;
-  /** Saves the current state as build/screenshots/<variant>/<name>-{light,dark}.png. */
+  /**
+   * Saves the current state as build/screenshots/<variant>/<name>-{light,dark}.png, and fails the
+   * test if `findPageDefects` reports anything.
+   */
   captureScreenshot: (name: string) => Promise<void>;
 }
 
@@ -71,6 +75,7 @@ export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
           path: path.join(SCREENSHOT_DIRECTORY, project.name, `${name}-${colorScheme}.png`),
         });
       }
+      expect.soft(await findPageDefects(page), `defects in ${name}`).toEqual([]);
     });
   },
 });
