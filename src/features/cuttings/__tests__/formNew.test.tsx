@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createPickedPhoto } from '../../../../dev/fakes/FakePhotoPicker';
 import { addCutting, addCuttings } from '../../../../dev/testing/cuttings';
 import {
   fillField,
@@ -235,6 +236,30 @@ describe('photos', () => {
     await pressButton('Remove photo 1');
 
     await waitFor(() => expect(screen.queryByLabelText('Remove photo 1')).toBeNull());
+  });
+
+  it('discards the file of a removed photo', async () => {
+    const photos = [createPickedPhoto(1), createPickedPhoto(2)];
+    app.services.photoPicker.result = { status: 'picked', photos };
+    await openNewCuttingForm(app);
+    await pressButton('Choose a photo');
+
+    await pressButton('Remove photo 2');
+
+    expect(app.services.photoPicker.discardedPhotos).toEqual([photos[1]]);
+  });
+
+  it('discards the file of every photo when the form is discarded', async () => {
+    const photos = [createPickedPhoto(1), createPickedPhoto(2)];
+    app.services.photoPicker.result = { status: 'picked', photos };
+    await openNewCuttingForm(app);
+    await pressButton('Choose a photo');
+    await screen.findByRole('button', { name: 'Remove photo 2' });
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(app.services.photoPicker.discardedPhotos).toEqual(photos);
   });
 
   it('explains a denied camera and saves the cutting without a photo', async () => {

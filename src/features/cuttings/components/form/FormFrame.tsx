@@ -18,6 +18,8 @@ interface FormFrameProps {
   onSave: (result: CuttingFormResult) => Promise<boolean>;
   /** Navigates away after a successful save. */
   onSaved: () => void;
+  /** Called when the user confirms leaving without saving. */
+  onDiscard?: () => void;
   children: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function FormFrame({
   hasChanges,
   onSave,
   onSaved,
+  onDiscard,
   children,
 }: FormFrameProps) {
   const { t } = useTranslation(['cuttingForm', 'common']);
@@ -52,6 +55,14 @@ export function FormFrame({
     }
   }
 
+  function discardChanges(): void {
+    // A save in progress still needs the input.
+    if (!hasSaveStartedRef.current) {
+      onDiscard?.();
+    }
+    leaveConfirmation.confirmLeave();
+  }
+
   return (
     <Screen
       isKeyboardAvoiding
@@ -70,7 +81,7 @@ export function FormFrame({
       <DiscardSheet
         isOpen={leaveConfirmation.isConfirmationOpen}
         title={mode === 'new' ? t('discardNewTitle') : undefined}
-        onDiscard={leaveConfirmation.confirmLeave}
+        onDiscard={discardChanges}
         onKeepEditing={leaveConfirmation.cancelLeave}
       />
     </Screen>

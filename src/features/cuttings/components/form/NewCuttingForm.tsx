@@ -8,6 +8,7 @@ import {
   type CuttingFormResult,
 } from '../../../../domain/cuttingForm';
 import { joinLabels } from '../../../../i18n/labels';
+import { useServices } from '../../../../shared/ServicesContext';
 import { Banner } from '../../../../shared/ui/Banner';
 import { selectToday } from '../../../../store/clock/clockSlice';
 import { selectPreferences, updatePreferences } from '../../../../store/documents/documentThunks';
@@ -16,7 +17,11 @@ import { pickPhotosWithDraft } from '../../../../store/documents/draftThunks';
 import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import { createCutting } from '../../../../store/library/cuttingThunks';
 import { selectAggregate } from '../../../../store/library/librarySelectors';
-import { addPhotos, type PhotoSource } from '../../../../store/photos/photoThunks';
+import {
+  addPhotos,
+  type PhotoSource,
+  type PickedPhoto,
+} from '../../../../store/photos/photoThunks';
 import { useCuttingForm } from '../../hooks/useCuttingForm';
 import { FormFields } from './FormFields';
 import { FormFrame } from './FormFrame';
@@ -33,6 +38,7 @@ export function NewCuttingForm({ sourceCuttingId, draft }: NewCuttingFormProps) 
   const { t } = useTranslation('cuttingForm');
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const { photoPicker } = useServices();
   const today = useAppSelector(selectToday);
   const { lastMethod, defaultReminderTime } = useAppSelector(selectPreferences);
   const source = useAppSelector(state =>
@@ -50,6 +56,11 @@ export function NewCuttingForm({ sourceCuttingId, draft }: NewCuttingFormProps) 
       pickPhotosWithDraft(photoSource, { values: form.getValues(), sourceCuttingId, photos }),
     );
     setPhotos(currentPhotos => [...currentPhotos, ...pickedPhotos]);
+  }
+
+  function removePhoto(removedPhoto: PickedPhoto): void {
+    setPhotos(currentPhotos => currentPhotos.filter(photo => photo !== removedPhoto));
+    void photoPicker.discardPhoto(removedPhoto);
   }
 
   async function saveCutting({ hasDefaultReminders, ...details }: CuttingFormResult) {
@@ -74,19 +85,14 @@ export function NewCuttingForm({ sourceCuttingId, draft }: NewCuttingFormProps) 
       form={form}
       hasChanges={form.formState.isDirty || photos.length > 0 || draft !== null}
       onSave={saveCutting}
+      onDiscard={() => photos.forEach(photo => void photoPicker.discardPhoto(photo))}
       onSaved={() => navigation.dispatch(StackActions.replace('CuttingDetail', { cuttingId }))}
     >
       <FormFields
         form={form}
         hasMethodSuggestion
         banner={draft && <Banner message={t('draftRestored')} />}
-        photoSection={
-          <PhotoSection
-            photos={photos}
-            onPick={attachPhotos}
-            onRemove={removedPhoto => setPhotos(photos.filter(photo => photo !== removedPhoto))}
-          />
-        }
+        photoSection={<PhotoSection photos={photos} onPick={attachPhotos} onRemove={removePhoto} />}
         reminderSwitch={<ReminderSwitch control={form.control} />}
       />
     </FormFrame>
