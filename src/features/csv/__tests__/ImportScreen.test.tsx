@@ -1,21 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addCuttings, unlockApp } from '../../../../dev/testing/cuttings';
+import { pressButton, pressRadio, pressTab } from '../../../../dev/testing/interactions';
 import { launchApp, type TestApp } from '../../../../dev/testing/launchApp';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { getCuttings } from '../../../store/csv/__tests__/csvTestSupport';
 
 let app: TestApp;
 
-async function press(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
-}
-
 async function chooseFile(content: string | Uint8Array): Promise<void> {
   app.services.documentPicker.document = { name: 'cuttings.csv', content };
   renderApp(app);
-  await press('Settings', 'tab');
-  await press('Import a spreadsheet');
-  await press('Choose a file');
+  await pressTab('Settings');
+  await pressButton('Import a spreadsheet');
+  await pressButton('Choose a file');
 }
 
 beforeEach(async () => {
@@ -24,25 +21,25 @@ beforeEach(async () => {
 
 it('imports with the date order that the user chooses', async () => {
   await chooseFile('Plant,Started\nPothos,03/04/2025');
-  await press('Mar 4, 2025', 'radio');
-  await press('Import 1 cutting');
+  await pressRadio('Mar 4, 2025');
+  await pressButton('Import 1 cutting');
   await screen.findByText('1 cutting added');
   expect(getCuttings(app)).toMatchObject([{ startDate: '2025-03-04' }]);
 });
 
 it('imports a date whose two-digit year comes first', async () => {
   await chooseFile('Plant,Started\nPothos,25/03/24');
-  await press('Mar 24, 2025', 'radio');
-  await press('Import 1 cutting');
+  await pressRadio('Mar 24, 2025');
+  await pressButton('Import 1 cutting');
   await screen.findByText('1 cutting added');
   expect(getCuttings(app)).toMatchObject([{ startDate: '2025-03-24' }]);
 });
 
 it('imports with a column that the user matches by hand', async () => {
   await chooseFile('Wat,Started\nPothos,2025-03-04');
-  await press('Parent plant, Choose a column');
-  await press('Wat', 'radio');
-  await press('Import 1 cutting');
+  await pressButton('Parent plant, Choose a column');
+  await pressRadio('Wat');
+  await pressButton('Import 1 cutting');
   await screen.findByText('1 cutting added');
   expect(getCuttings(app)).toMatchObject([{ parentPlant: 'Pothos' }]);
 });
@@ -69,7 +66,7 @@ it('says how to save a file that is not UTF-8', async () => {
 it('reports a failed write once', async () => {
   await chooseFile('Plant,Started\nPothos,2025-03-04');
   app.services.storage.writeFaults.error = new Error('ENOSPC');
-  await press('Import 1 cutting');
+  await pressButton('Import 1 cutting');
   await screen.findByText('The import stopped');
   expect(app.store.getState().feedback.notice).toBeNull();
 });
@@ -77,9 +74,9 @@ it('reports a failed write once', async () => {
 it('finishes on retry after a failed write', async () => {
   await chooseFile('Plant,Started\nPothos,2025-03-04');
   app.services.storage.writeFaults.error = new Error('ENOSPC');
-  await press('Import 1 cutting');
+  await pressButton('Import 1 cutting');
   await screen.findByText('The import stopped');
   app.services.storage.writeFaults.error = null;
-  await press('Try again');
+  await pressButton('Try again');
   expect(await screen.findByText('1 cutting added')).toBeOnTheScreen();
 });
