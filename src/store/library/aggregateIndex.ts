@@ -17,6 +17,8 @@ export interface AggregateIndex {
   visibleAggregates: readonly CuttingAggregate[];
   activeAggregates: readonly CuttingAggregate[];
   archivedAggregates: readonly CuttingAggregate[];
+  /** What the latest write changed, so that a watcher need not compare the whole library. */
+  latestUpserts: readonly Upsert[];
 }
 
 export const EMPTY_AGGREGATE_INDEX: AggregateIndex = {
@@ -25,6 +27,7 @@ export const EMPTY_AGGREGATE_INDEX: AggregateIndex = {
   visibleAggregates: [],
   activeAggregates: [],
   archivedAggregates: [],
+  latestUpserts: [],
 };
 
 interface Upsert {
@@ -75,5 +78,6 @@ export function upsertAggregates(
     visibleAggregates: updateSubset(previous.visibleAggregates, isVisible, upserts, aggregates),
     activeAggregates: updateSubset(previous.activeAggregates, isActive, upserts, aggregates),
     archivedAggregates: updateSubset(previous.archivedAggregates, isArchived, upserts, aggregates),
+    latestUpserts: upserts,
   };
 }
