@@ -25,7 +25,10 @@ export const getSearchText = memoizeByReference(
     normalizeText([parentPlant, label, location, notes].join(' ')),
 );
 
-const getLocationKey = memoizeByReference(({ location }: Cutting) => normalizeText(location ?? ''));
+/** Equal for locations that differ only in case, accents or spacing; empty without a location. */
+export const getLocationKey = memoizeByReference(({ location }: Cutting) =>
+  normalizeText(location ?? ''),
+);
 
 export function isFilterEmpty({ query, ...fields }: CuttingFilter): boolean {
   return normalizeText(query) === '' && Object.values(fields).every(value => value === null);

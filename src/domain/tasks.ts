@@ -1,8 +1,8 @@
 import type { CuttingAggregate } from './aggregate';
 import { addCalendarDays, countDaysBetween, toCalendarDate, type CalendarDate } from './calendar';
+import { getLocationKey as getCuttingLocationKey } from './cuttingSearch';
 import type { Cutting, CuttingEvent, Reminder } from './records';
 import { clampDueDate, findLastCompletion, isDue, isScheduled } from './reminderSchedule';
-import { normalizeText } from './text';
 
 /** The next occurrence of a scheduled reminder. */
 export interface Task {
@@ -36,13 +36,11 @@ export function getTasks(
 ): Task[] {
   return sortTasks(
     activeAggregates.flatMap(({ cutting, reminders }) =>
-      reminders
-        .filter(isScheduled)
-        .map(reminder => ({
-          cutting,
-          reminder,
-          dueDate: getEffectiveDueDate(reminder, resumeDate),
-        })),
+      reminders.filter(isScheduled).map(reminder => ({
+        cutting,
+        reminder,
+        dueDate: getEffectiveDueDate(reminder, resumeDate),
+      })),
     ),
   );
 }
@@ -75,9 +73,8 @@ export function groupTasks<Key>(
   return tasksByKey;
 }
 
-/** Equal for locations that differ only in case, accents or spacing; empty without a location. */
 export function getLocationKey({ cutting }: Task): string {
-  return normalizeText(cutting.location ?? '');
+  return getCuttingLocationKey(cutting);
 }
 
 /**

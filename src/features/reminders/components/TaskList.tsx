@@ -40,7 +40,13 @@ export function TaskList({
       <TaskSectionHeader item={item} today={today} onDonePress={onDonePress} />
     ) : (
       <View style={styles.row}>
-        <TaskRow item={item} today={today} onPress={setMenuTask} onDonePress={onDonePress} />
+        <TaskRow
+          {...item.task}
+          status={item.status}
+          today={today}
+          onPress={setMenuTask}
+          onDonePress={onDonePress}
+        />
       </View>
     );
   }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '../../../domain/calendar';
 import type { Task } from '../../../domain/tasks';
@@ -11,14 +12,21 @@ import { DoneButton } from './DoneButton';
 import { DueText } from './DueText';
 import { StatusLine } from './StatusLine';
 
-interface TaskRowProps {
-  item: TaskItem;
+interface TaskRowProps extends Task {
+  status: TaskItem['status'];
   today: CalendarDate;
   onPress: (task: Task) => void;
   onDonePress: (tasks: readonly Task[]) => void;
 }
 
-export function TaskRow({ item: { task, status }, today, onPress, onDonePress }: TaskRowProps) {
+/** Takes the task's fields, which keep their identity when another task changes. */
+export const TaskRow = memo(function TaskRow({
+  status,
+  today,
+  onPress,
+  onDonePress,
+  ...task
+}: TaskRowProps) {
   const { t } = useTranslation();
   const { t: tReminders } = useTranslation('reminders');
   const { formatTime } = useFormatters();
@@ -55,4 +63,4 @@ export function TaskRow({ item: { task, status }, today, onPress, onDonePress }:
       }
     />
   );
-}
+});
