@@ -19,7 +19,12 @@ for (const language of LANGUAGES.filter(candidate => candidate !== 'en')) {
       await expect(page.getByRole('heading', { name: t('home:title') })).toBeVisible();
       await captureScreenshot(`${language}-home`);
 
-      for (const tab of ['Tasks', 'Insights', 'Archive', 'Settings'] as const) {
+      await page.getByRole('tab', { name: t('app:tabs.Insights') }).click();
+      // The charts render after the tab's first frame.
+      await expect(page.getByText(t('insights:byMethod'))).toBeVisible();
+      await captureScreenshot(`${language}-insights`);
+
+      for (const tab of ['Tasks', 'Archive', 'Settings'] as const) {
         await page.getByRole('tab', { name: t(`app:tabs.${tab}`) }).click();
         await captureScreenshot(`${language}-${tab.toLowerCase()}`);
       }

@@ -82,5 +82,5 @@ it('rewrites a pending notification in the chosen language', async () => {
 
   await app.store.dispatch(updatePreferences({ language: 'de' }));
 
-  expect((await getPendingTasks(app))[0]).toContain('Wasser wechseln: Pothos');
+  expect((await getPendingTasks(app))[0]).toContain('Frisches Wasser: Pothos');
 });
