@@ -2,12 +2,13 @@ import { findPageDefects } from './support/pageDefects';
 import { expect, test } from './support/test';
 
 const TARGET_STYLE = 'width: 44px; height: 44px';
+const ICON_GLYPH = '\u{F0349}';
 const WIDE_TEXT = '<div dir="auto" style="width: 500px">Pothos</div>';
 
 test('reports each kind of defect', async ({ page }) => {
   await page.setContent(`
     <div tabindex="0" style="${TARGET_STYLE}">Edit</div>
-    <button style="${TARGET_STYLE}"></button>
+    <button style="${TARGET_STYLE}">${ICON_GLYPH}</button>
     <button style="width: 44px; height: 43px">Save</button>
     ${WIDE_TEXT}`);
 

@@ -12,7 +12,8 @@ function collectDefects(): string[] {
   ].join(',');
 
   function getName(element: HTMLElement): string {
-    return (element.ariaLabel ?? element.innerText).trim();
+    // An icon is a private-use character, which is not a name.
+    return (element.ariaLabel ?? element.innerText).replace(/\p{Private_Use}/gu, '').trim();
   }
 
   function describeElement(element: HTMLElement): string {
