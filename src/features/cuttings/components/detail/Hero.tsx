@@ -19,15 +19,18 @@ export function Hero({ aggregate }: { aggregate: CuttingAggregate }) {
   const { t } = useTranslation(['cuttingDetail', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
-  const { isTablet } = useLayout();
+  const { isNarrow, isTablet } = useLayout();
   const { cutting } = aggregate;
   const dayCount = getDayCount(cutting, useAppSelector(selectToday));
   const coverPhoto = getCoverPhoto(aggregate);
   const coverStyle = [
     coverPhoto ? styles.photo : styles.illustration,
+    coverPhoto && isNarrow && styles.narrowPhoto,
     isTablet && styles.tabletCover,
   ];
-  const cover = <CuttingCover aggregate={aggregate} size="full" />;
+  // The wide frame would crop a portrait photo to its middle, without the leaves or the roots.
+  const isPortrait = Boolean(coverPhoto && coverPhoto.height > coverPhoto.width);
+  const cover = <CuttingCover aggregate={aggregate} size="full" isUncropped={isPortrait} />;
 
   return (
     <View style={styles.hero}>
@@ -81,7 +84,8 @@ export function Hero({ aggregate }: { aggregate: CuttingAggregate }) {
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   hero: { borderRadius: radii.panel, overflow: 'hidden' },
   illustration: { height: 176 },
-  photo: { height: 208 },
+  photo: { height: 240 },
+  narrowPhoto: { height: 208 },
   tabletCover: { height: 320 },
   panel: {
     gap: spacing.sm,
