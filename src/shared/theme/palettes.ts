@@ -1,6 +1,7 @@
 export const darkPalette = {
   background: '#06231D',
-  backgroundGradientCenter: '#124232',
+  // Darker than `surface`, so that a card keeps its edge at the center of the glow.
+  backgroundGradientCenter: '#0B3025',
   surface: '#153C32',
   surfaceRaised: '#1F4C40',
   /** Fill of neutral buttons and of the selected tab. */
