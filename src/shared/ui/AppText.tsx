@@ -5,6 +5,8 @@ import type { TextVariant } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
 const MAX_FONT_SCALE = 2;
+// Titles stop growing just above the largest body text, so that they leave room for it.
+const TITLE_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.4, titleSmall: 1.7 };
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -22,7 +24,7 @@ export function AppText({
   const { typography, colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={TITLE_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -11,11 +11,19 @@ interface ChipProps {
   tint?: TintToken;
   icon?: IconName;
   size?: 'small' | 'medium';
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A static tinted label. In a column, pass `alignSelf` so that it does not stretch. */
-export function Chip({ label, tint = 'accent', icon, size = 'small', style }: ChipProps) {
+export function Chip({
+  label,
+  tint = 'accent',
+  icon,
+  size = 'small',
+  style,
+  ...textProps
+}: ChipProps) {
   const styles = useStyles();
   const { tints } = useTheme();
   return (
@@ -25,6 +33,7 @@ export function Chip({ label, tint = 'accent', icon, size = 'small', style }: Ch
         variant={size === 'small' ? 'captionStrong' : 'secondaryStrong'}
         color={tint}
         style={styles.label}
+        {...textProps}
       >
         {label}
       </AppText>

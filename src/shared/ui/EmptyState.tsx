@@ -8,7 +8,6 @@ import { Button, type ButtonAction } from './Button';
 const MIN_ILLUSTRATION_SIZE = 112;
 const MAX_ILLUSTRATION_SIZE = 240;
 const ILLUSTRATION_WINDOW_FRACTION = 0.27;
-const MAX_TITLE_FONT_SCALE = 1.4;
 
 interface EmptyStateProps {
   /** Fills a circle, for example a `CuttingIllustration`. */
@@ -42,12 +41,7 @@ export function EmptyState({
       <View aria-hidden style={[styles.illustration, { width: size, height: size }]}>
         {illustration}
       </View>
-      <AppText
-        role="heading"
-        variant={isInline ? 'titleSmall' : 'title'}
-        align="center"
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-      >
+      <AppText role="heading" variant={isInline ? 'titleSmall' : 'title'} align="center">
         {title}
       </AppText>
       <AppText color="textSecondary" align="center">

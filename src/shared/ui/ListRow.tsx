@@ -64,7 +64,11 @@ export function ListRow({
         )}
       </View>
       {trailing}
-      {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
+      {hasChevron && (
+        <View style={Boolean(value && subtitle) && styles.titleLineChevron}>
+          <Icon name="chevron-right" color="textSecondary" />
+        </View>
+      )}
     </>
   );
 
@@ -106,5 +110,6 @@ const useStyles = createStyles(({ spacing, sizes }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  titleLineChevron: { alignSelf: 'flex-start' },
   text: { flexShrink: 1 },
 }));

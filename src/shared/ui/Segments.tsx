@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { SlidingPill } from './SlidingPill';
 
 const TRACK_INSET = 3;
+const MAX_LARGE_TEXT_COLUMN_COUNT = 3;
 
 interface SegmentsProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -24,8 +25,10 @@ export function Segments<Value extends string>({
   accessibilityLabel,
 }: SegmentsProps<Value>) {
   const styles = useStyles();
-  const { isNarrow } = useLayout();
+  const { isLargeText, isNarrow, isTablet } = useLayout();
   const { selectedFrame, createLayoutHandler } = useSlidingPill(value);
+  const hasTwoColumns = isLargeText && !isTablet && options.length > MAX_LARGE_TEXT_COLUMN_COUNT;
+  const minWidthPercent = hasTwoColumns ? 50 : 70 / options.length;
 
   return (
     <View role="tablist" aria-label={accessibilityLabel} style={styles.track}>
@@ -48,7 +51,7 @@ export function Segments<Value extends string>({
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
           onLayout={createLayoutHandler(option.value)}
-          style={[styles.segment, { minWidth: `${70 / options.length}%` }]}
+          style={[styles.segment, { minWidth: `${minWidthPercent}%` }]}
         >
           <AppText
             variant={isNarrow ? 'secondaryStrong' : 'label'}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useLayout } from '../hooks/useLayout';
 import { createStyles } from '../theme/createStyles';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -15,12 +16,14 @@ interface SnackbarProps {
 /** The parent positions, announces and dismisses it. */
 export function Snackbar({ message, action, tone = 'neutral' }: SnackbarProps) {
   const styles = useStyles();
+  const { isLargeText, isNarrow } = useLayout();
   const isError = tone === 'error';
+  const hasIcon = isError && !isLargeText && !isNarrow;
   const color = isError ? 'onDanger' : 'onInverseSurface';
 
   return (
     <View style={[styles.snackbar, isError && styles.error]}>
-      {isError && <Icon name="alert-circle-outline" color={color} />}
+      {hasIcon && <Icon name="alert-circle-outline" color={color} />}
       <AppText role={isError ? 'alert' : 'status'} color={color} style={styles.message}>
         {message}
       </AppText>

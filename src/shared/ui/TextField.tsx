@@ -8,6 +8,7 @@ import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldError } from './FieldError';
 
 const COUNTER_THRESHOLD = 0.8;
+const MULTILINE_MIN_HEIGHT = 68;
 
 export interface TextFieldProps extends Omit<AppTextInputProps, 'style' | 'maxLength'> {
   label: string;
@@ -74,9 +75,15 @@ export function TextField({
           }}
           style={[
             styles.input,
-            // A multiline input scrolls through its padding, so it starts below the label.
+            // A multiline input scrolls through its padding, so margins keep it clear of the frame.
             inputProps.multiline
-              ? [styles.multilineInput, { marginTop: labelHeight + spacing.md }]
+              ? [
+                  styles.multilineInput,
+                  {
+                    marginTop: labelHeight + spacing.md,
+                    minHeight: MULTILINE_MIN_HEIGHT * Math.min(fontScale, 2),
+                  },
+                ]
               : { paddingTop: labelHeight + spacing.md },
           ]}
           {...inputProps}
@@ -108,5 +115,10 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
   },
   label: { flex: 1 },
   input: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  multilineInput: { minHeight: 76, maxHeight: 160, textAlignVertical: 'top' },
+  multilineInput: {
+    maxHeight: 160,
+    marginBottom: spacing.sm,
+    paddingBottom: spacing.xs,
+    textAlignVertical: 'top',
+  },
 }));

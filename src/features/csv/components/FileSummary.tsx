@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ImportPlan, RowStatus } from '../../../domain/csv/importActions';
 import { useFormatters } from '../../../shared/format/useFormatters';
+import { useLayout } from '../../../shared/hooks/useLayout';
 import { createStyles } from '../../../shared/theme/createStyles';
 import { AppText } from '../../../shared/ui/AppText';
 import { Card } from '../../../shared/ui/Card';
@@ -29,6 +30,7 @@ export function FileSummary({
   const { t } = useTranslation('csv');
   const styles = useStyles();
   const { localeTag } = useFormatters();
+  const { isLargeText, isNarrow } = useLayout();
   const count = rows.length;
   return (
     <Card style={styles.card}>
@@ -52,7 +54,11 @@ export function FileSummary({
       {plan && (
         <View style={styles.counts}>
           {listCountedStatuses(plan).map(status => (
-            <View key={status} accessible style={styles.count}>
+            <View
+              key={status}
+              accessible
+              style={[styles.count, (isLargeText || isNarrow) && styles.halfWidthCount]}
+            >
               <AppText
                 variant="title"
                 color={status === 'invalid' && plan.invalid.length > 0 ? 'danger' : 'text'}
@@ -76,4 +82,5 @@ const useStyles = createStyles(({ spacing }) => ({
   fileTexts: { flex: 1 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   count: { flexGrow: 1 },
+  halfWidthCount: { flexBasis: '40%' },
 }));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { findBestMethod } from '../../../domain/insights/advice';
 import { computeMethodStatistics } from '../../../domain/insights/statistics';
 import type { Method } from '../../../domain/records';
+import { useLayout } from '../../../shared/hooks/useLayout';
 import { createStyles } from '../../../shared/theme/createStyles';
 import { AppText } from '../../../shared/ui/AppText';
 import { Button } from '../../../shared/ui/Button';
@@ -20,6 +21,7 @@ interface MethodSuggestionProps {
 export function MethodSuggestion({ plantName, selectedMethod, onSelect }: MethodSuggestionProps) {
   const { t } = useTranslation(['insights', 'common']);
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   const plant = usePlantGroup(plantName);
   const bestMethod = useMemo(
     () => plant && findBestMethod(computeMethodStatistics(plant.aggregates)),
@@ -32,7 +34,7 @@ export function MethodSuggestion({ plantName, selectedMethod, onSelect }: Method
   const { method, rootedCount, finishedCount } = bestMethod;
   const isSelected = method === selectedMethod;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.stacked]}>
       <Icon name={isSelected ? 'check-circle' : 'lightbulb-on-outline'} color="accent" />
       <View accessible style={styles.texts}>
         <AppText variant="label">
@@ -65,5 +67,6 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  texts: { flex: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start', paddingVertical: spacing.md },
+  texts: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -12,9 +12,10 @@ import type { TimelineEntry } from '../../../domain/photoTimeline';
 import { sizes, spacing } from '../../../shared/theme/tokens';
 import { PhotoCard, type PhotoCardActions } from './PhotoCard';
 
-const CARD_GAP = spacing.md;
+/** Equals the list's padding, so that a neighboring card starts at the list's edge. */
+const CARD_GAP = spacing.lg;
 /** Leaves the edge of the next card visible. */
-const TRAILING_INSET = CARD_GAP + spacing.xl;
+const TRAILING_INSET = CARD_GAP + spacing.lg;
 
 interface PhotoCarouselProps extends PhotoCardActions {
   entries: readonly TimelineEntry[];
@@ -37,7 +38,9 @@ export function PhotoCarousel({
   const insets = useSafeAreaInsets();
 
   const listWidth = Math.min(windowWidth - insets.left - insets.right, sizes.contentMaxWidth);
-  const trailingInset = entries.length > 1 ? TRAILING_INSET : spacing.lg;
+  // A list narrower than the window would cut the next card off in mid-screen.
+  const isNextCardVisible = entries.length > 1 && listWidth < sizes.contentMaxWidth;
+  const trailingInset = isNextCardVisible ? TRAILING_INSET : spacing.lg;
   const cardWidth = listWidth - spacing.lg - trailingInset;
   const pageWidth = cardWidth + CARD_GAP;
 

@@ -10,11 +10,14 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectActiveCount } from '../../../store/library/librarySelectors';
 import { selectIsUnlocked } from '../../../store/purchase/purchaseSelectors';
 
+// Keeps the counter on the header's title row.
+const MAX_FONT_SCALE = 1.3;
+
 /** "n/5 active", which opens the Upgrade sheet. Renders nothing once unlocked. */
 export function ActiveCounter() {
   const { t } = useTranslation('purchase');
   const dispatch = useAppDispatch();
-  const { isNarrow } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   const isUnlocked = useAppSelector(selectIsUnlocked);
   const activeCount = useAppSelector(selectActiveCount);
   if (isUnlocked) {
@@ -29,7 +32,8 @@ export function ActiveCounter() {
       <Chip
         label={t('counter', { activeCount, limit: FREE_ACTIVE_LIMIT })}
         tint={activeCount < FREE_ACTIVE_LIMIT ? 'accent' : 'warning'}
-        size={isNarrow ? 'small' : 'medium'}
+        size={isNarrow || isLargeText ? 'small' : 'medium'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
       />
     </AppPressable>
   );
