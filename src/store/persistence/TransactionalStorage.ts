@@ -84,6 +84,9 @@ export class TransactionalStorage {
       if (entries.length > 0) {
         await this.storage.multiSet(entries);
       }
+    }
+    if (this.isCommitted || keys.length > 0) {
+      // A marker can be stored although its write rejected, and must not commit the next transaction.
       await this.storage.multiRemove([COMMIT_MARKER_KEY]);
       this.isCommitted = false;
     }
