@@ -56,11 +56,16 @@ function findFirstRoots({ cutting, events }: CuttingAggregate): CuttingResult['f
   if (!rootingEvent) {
     return null;
   }
+  const dayNumber = getDayNumber(cutting.startDate, toCalendarDate(rootingEvent.at));
+  // A cutting set to a rooted stage on day 1, by hand or by an import, has no measured wait.
+  if (dayNumber === 1 && rootingEvent.type !== 'first_roots') {
+    return null;
+  }
   const nextMethodChange = history
     .slice(history.indexOf(rootingEvent))
     .find(event => event.type === 'method_change');
   return {
-    dayNumber: getDayNumber(cutting.startDate, toCalendarDate(rootingEvent.at)),
+    dayNumber,
     method: nextMethodChange?.methodFrom ?? cutting.method,
   };
 }

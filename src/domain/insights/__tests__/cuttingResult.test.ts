@@ -41,6 +41,12 @@ describe('verdict', () => {
 });
 
 describe('first roots', () => {
+  it('have no date for a cutting that arrived rooted', () => {
+    const aggregate = buildCutting({}, { day: 1, type: 'stage_change', stageTo: 6 });
+
+    expect(getCuttingResult(aggregate).firstRoots).toBeNull();
+  });
+
   it.each<SampleStep>([
     { day: 7, type: 'first_roots' },
     { day: 7, type: 'ready_to_pot' },
