@@ -76,6 +76,31 @@ function mergeCollection<Name extends CollectionName>(
   return records;
 }
 
+/**
+ * A cutting deleted after the backup returns with its last details. Otherwise a batch that was split
+ * meanwhile would count twice. Its stage, method and cover follow the events that the backup holds.
+ */
+function keepLastDetails(
+  backupCutting: PortableRecord<'cuttings'>,
+  localCutting: Cutting | null,
+): PortableRecord<'cuttings'> {
+  if (!localCutting || isLive(localCutting) || !isNewerVersion(localCutting, backupCutting)) {
+    return backupCutting;
+  }
+  const { parentPlant, label, notes, location, quantity, startDate, hasRootingHormone } =
+    localCutting;
+  return {
+    ...backupCutting,
+    parentPlant,
+    label,
+    notes,
+    location,
+    quantity,
+    startDate,
+    hasRootingHormone,
+  };
+}
+
 /** Deleting an event recomputed the stage, so restoring the event must recompute it too. */
 function updateStage(
   cutting: Cutting,
@@ -109,8 +134,9 @@ export function mergeBackupAggregate(
   counts: RestoreChangeCounts,
 ): StoredAggregate {
   const localCuttings = toRecordSet(local).cuttings;
+  const backupCutting = keepLastDetails(backup.cutting, local.cutting);
   const writes = {
-    cuttings: mergeCollection('cuttings', [backup.cutting], localCuttings, context, counts),
+    cuttings: mergeCollection('cuttings', [backupCutting], localCuttings, context, counts),
     events: mergeCollection('events', backup.events, local.events, context, counts),
     photos: mergeCollection('photos', backup.photos, local.photos, context, counts),
     reminders: mergeCollection('reminders', backup.reminders, local.reminders, context, counts),

@@ -50,7 +50,8 @@ export async function extractPaths(
   try {
     await archiver.extractEntries(archiveUri, entryPaths, extractedUri, job);
     // An enclosing directory's name may hold characters that are not valid in a URI.
-    await fileSystem.moveDirectory(`${extractedUri}/${rootPath}`.slice(0, -1), contentUri);
+    const rootUri = `${extractedUri}/${rootPath}`.replace(/\/(\.\/)?$/, '');
+    await fileSystem.moveDirectory(rootUri, contentUri);
   } catch (error) {
     throw new BackupError('damaged', `Extraction failed: ${String(error)}`);
   }

@@ -73,6 +73,7 @@ describe('a backup that was zipped again', () => {
       'Pflänzchen #2 100%/',
       ['Pflänzchen #2 100%/records/.DS_Store', '__MACOSX/Pflänzchen #2 100%/._manifest.json'],
     ],
+    ['tar from the current directory', './', []],
     ['Finder from a selection', '', ['__MACOSX/._manifest.json', '__MACOSX/records/._0001.json']],
   ])('by %s restores the same', async (_tool, rootPath, extraPaths) => {
     const files = [

@@ -16,7 +16,7 @@ import { getPendingTasks } from '../../../../dev/testing/notifications';
 import { createChangeCounts } from '../../../domain/backupMerge';
 import { FREE_ACTIVE_LIMIT } from '../../../domain/product';
 import { commitCuttingAction } from '../../library/commitAction';
-import { deleteCutting, deleteEvent, logEvent } from '../../library/cuttingThunks';
+import { archiveCutting, deleteCutting, deleteEvent, logEvent } from '../../library/cuttingThunks';
 import { selectActiveCount, selectAggregate } from '../../library/librarySelectors';
 import { selectIsUnlocked } from '../../purchase/purchaseSelectors';
 
@@ -117,6 +117,20 @@ describe('a cutting that was deleted since the backup', () => {
     await restoreFromZip(app, zip);
 
     expect(getAggregate(app, cuttingId).cutting.updatedAt).toBe(deletedAt + 1);
+  });
+
+  it('does not count again the part of its batch that was split off', async () => {
+    const app = await launchApp();
+    const cuttingId = await addCutting(app, { quantity: 6 });
+    const zip = await createBackupZip(app);
+    await app.store.dispatch(
+      archiveCutting(cuttingId, { outcome: 'failed', failureReason: null, quantity: 2 }),
+    );
+    await app.store.dispatch(deleteCutting(cuttingId));
+
+    await restoreFromZip(app, zip);
+
+    expect(getAggregate(app, cuttingId).cutting.quantity).toBe(4);
   });
 
   it('is not changed by a second restore', async () => {
