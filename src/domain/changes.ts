@@ -7,6 +7,7 @@ import {
 } from './aggregate';
 import {
   COLLECTION_NAMES,
+  isLive,
   type CollectionName,
   type LibraryRecord,
   type RecordSet,
@@ -74,7 +75,7 @@ function revertFields(
 
 /**
  * Returns the records that undo `changes`, which may span several consecutive actions. A cutting
- * that was deleted meanwhile stays as it is.
+ * that a later action deleted stays as it is.
  */
 export function revertChanges(
   changes: readonly RecordChange[],
@@ -83,10 +84,14 @@ export function revertChanges(
 ): RecordSet {
   const findStoredRecord = createRecordFinder(getAggregate);
   const revertedById = new Map<string, Pick<RecordChange, 'collection' | 'after'>>();
+  const deletedIds = new Set(
+    changes.filter(({ after }) => !isLive(after)).map(({ after }) => after.id),
+  );
 
   for (const { collection, before, after } of [...changes].reverse()) {
     const current = revertedById.get(after.id)?.after ?? findStoredRecord(collection, after);
-    if (current && isVisible(getAggregate(getCuttingId(after)))) {
+    const cuttingId = getCuttingId(after);
+    if (current && (isVisible(getAggregate(cuttingId)) || deletedIds.has(cuttingId))) {
       const reverted = before
         ? revertFields(current, before, after)
         : toTombstone(current, context);

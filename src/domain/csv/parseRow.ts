@@ -102,9 +102,14 @@ export function createRowParser(
   return ({ rowNumber, cells }) => {
     const reader = new RowReader(cells, options);
     const plantName = reader.getCell('parentPlant');
-    const reject = (problems: RowProblem[]) => ({ rowNumber, plantName, cutting: null, problems });
+    const createRejectedRow = (problems: RowProblem[]) => ({
+      rowNumber,
+      plantName,
+      cutting: null,
+      problems,
+    });
     if (header && !isEmptyRow(cells.slice(header.cells.length))) {
-      return reject([{ code: 'extra_cells' }]);
+      return createRejectedRow([{ code: 'extra_cells' }]);
     }
     if (plantName === '') {
       reader.reportProblem('missing', 'parentPlant');
@@ -125,13 +130,13 @@ export function createRowParser(
     };
     const progress = readProgress(reader, startDate, vocabulary);
     if (!parentPlant || !startDate || reader.problems.length > 0) {
-      return reject(reader.problems);
+      return createRejectedRow(reader.problems);
     }
 
     const details = { parentPlant, startDate, ...optionalDetails };
     const id = reader.readId('id') ?? deriveId(getContentKey(details, progress));
     if (usedIds.has(id)) {
-      return reject([{ code: 'duplicate_id' }]);
+      return createRejectedRow([{ code: 'duplicate_id' }]);
     }
     usedIds.add(id);
     const sourceCuttingId = reader.readId('sourceCuttingId');
