@@ -8,7 +8,7 @@ function scrollToTop(locator: Locator): Promise<void> {
 }
 
 for (const language of LANGUAGES.filter(candidate => candidate !== 'en')) {
-  const t = i18n.getFixedT(language);
+  const { t } = i18n.cloneInstance({ lng: language });
 
   test.describe(language, () => {
     test.beforeEach(({ openApp }) =>
