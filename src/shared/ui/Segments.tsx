@@ -71,6 +71,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'center',
     borderRadius: radii.card,
     backgroundColor: colors.background,
   },
