@@ -7,11 +7,26 @@ import { addNoteEvents } from '../../../dev/testing/events';
 import { launchApp } from '../../../dev/testing/launchApp';
 import { addTestPhoto } from '../../../dev/testing/photos';
 import { USER_ACTIONS } from '../../../dev/testing/userActions';
+import { runUndoableAction, undoLastAction } from '../../store/feedback/undoThunks';
+import { editCuttingWithReminders } from '../../store/library/cuttingFormThunks';
+import { correctOutcome, pauseRootingReminders } from '../../store/library/cuttingThunks';
 import { selectStoredAggregates } from '../../store/library/librarySelectors';
 import { PAGE_RECORD_COUNT } from '../../store/persistence/aggregateCodec';
-import { addPhotos } from '../../store/photos/photoThunks';
+import { addPhotos, correctPhotoTime } from '../../store/photos/photoThunks';
 
 const UUID_PATTERN = /[0-9a-f]{8}-[0-9a-f-]{27}/g;
+
+const ACTIONS = {
+  ...USER_ACTIONS,
+  addPhoto: ({ id }) => addPhotos(id, [createPickedPhoto()]),
+  correctPhotoTime: ({ photos: [photo] }) => correctPhotoTime(photo, photo.takenAt - 1),
+  correctOutcome: ({ id }, _random, now) =>
+    correctOutcome(id, { outcome: 'failed', failureReason: 'rot', archivedAt: now }),
+  editCuttingWithReminders: ({ id }) => editCuttingWithReminders(id, { method: 'soil' }),
+  pauseRootingReminders: ({ id }) => pauseRootingReminders(id),
+  undoSplitBatch: () => undoLastAction(),
+};
+const ARCHIVED_CUTTING_ACTION_NAMES = ['unarchiveCutting', 'correctOutcome'];
 
 let services;
 let initialValues;
@@ -55,7 +70,7 @@ function serializeLibrary({ store }) {
     .join('\n');
 }
 
-function launchOn(values) {
+function launchWithStoredValues(values) {
   return launchApp({
     ...createFakeServices(),
     clock: services.clock,
@@ -65,15 +80,20 @@ function launchOn(values) {
 }
 
 /** Runs the action with storage that stops after `mutationCount` entries, then launches again. */
-async function runUntilKilled(createAction, cuttingId, mutationCount) {
-  const app = await launchOn(initialValues);
+async function runUntilKilled(actionName, mutationCount) {
+  const cuttingId = ARCHIVED_CUTTING_ACTION_NAMES.includes(actionName) ? archivedId : activeId;
+  const app = await launchWithStoredValues(initialValues);
   const { storage, clock } = app.services;
+  if (actionName === 'undoSplitBatch') {
+    const splitAction = USER_ACTIONS.splitBatch(getAggregate(app, cuttingId));
+    await app.store.dispatch(runUndoableAction(splitAction, 'Archived'));
+  }
   storage.remainingMutationCount = mutationCount;
   await app.store.dispatch(
-    createAction(getAggregate(app, cuttingId), createRandom(1), clock.getNow()),
+    ACTIONS[actionName](getAggregate(app, cuttingId), createRandom(1), clock.getNow()),
   );
   app.stop();
-  const relaunchedApp = await launchOn(storage.values);
+  const relaunchedApp = await launchWithStoredValues(storage.values);
   return {
     usedMutationCount: mutationCount - storage.remainingMutationCount,
     quarantineCount: relaunchedApp.store.getState().library.quarantineCount,
@@ -82,26 +102,18 @@ async function runUntilKilled(createAction, cuttingId, mutationCount) {
   };
 }
 
-const ACTIONS = { ...USER_ACTIONS, addPhoto: ({ id }) => addPhotos(id, [createPickedPhoto()]) };
-
 it.each(Object.keys(ACTIONS))(
   'stores %s whole or not at all when killed at any write',
   async actionName => {
-    const cuttingId = actionName === 'unarchiveCutting' ? archivedId : activeId;
-    const { storedLibrary: libraryBefore } = await runUntilKilled(
-      ACTIONS[actionName],
-      cuttingId,
-      0,
-    );
+    const { storedLibrary: libraryBefore } = await runUntilKilled(actionName, 0);
     const { storedLibrary: libraryAfter, usedMutationCount } = await runUntilKilled(
-      ACTIONS[actionName],
-      cuttingId,
+      actionName,
       1_000,
     );
     expect(libraryAfter).not.toBe(libraryBefore);
 
     for (let mutationCount = 0; mutationCount <= usedMutationCount; mutationCount++) {
-      const result = await runUntilKilled(ACTIONS[actionName], cuttingId, mutationCount);
+      const result = await runUntilKilled(actionName, mutationCount);
 
       expect([libraryBefore, libraryAfter]).toContain(result.storedLibrary);
       expect(result.storedLibrary).toBe(result.shownLibrary);
@@ -111,14 +123,14 @@ it.each(Object.keys(ACTIONS))(
 );
 
 it('keeps an action made after a launch that found a committed transaction', async () => {
-  const app = await launchOn(initialValues);
+  const app = await launchWithStoredValues(initialValues);
   // Two staged heads and the commit marker are written; the copies to the heads' keys are not.
   app.services.storage.remainingMutationCount = 3;
   await app.store.dispatch(USER_ACTIONS.splitBatch(getAggregate(app, activeId)));
-  const secondApp = await launchOn(app.services.storage.values);
+  const secondApp = await launchWithStoredValues(app.services.storage.values);
 
   await secondApp.store.dispatch(USER_ACTIONS.splitBatch(getAggregate(secondApp, activeId)));
 
-  const thirdApp = await launchOn(secondApp.services.storage.values);
+  const thirdApp = await launchWithStoredValues(secondApp.services.storage.values);
   expect(getAggregate(thirdApp, activeId).cutting.quantity).toBe(1);
 });
