@@ -40,7 +40,7 @@ export class FirebaseCliNotFoundError extends Error {
   }
 }
 
-/** Starts the Auth, Firestore and Functions emulators, and resolves once each function answers. */
+/** Starts the Auth, Firestore and Functions emulators, and resolves once each function responds. */
 export async function startEmulators({
   portOffset,
   dataDirectory,
@@ -57,7 +57,7 @@ export async function startEmulators({
 
   try {
     await waitUntilReady(cli, logFile);
-    await Promise.all(CALLABLE_NAMES.map(name => assertFunctionAnswers(name, portOffset)));
+    await Promise.all(CALLABLE_NAMES.map(name => assertFunctionResponds(name, portOffset)));
   } catch (error) {
     await stop();
     throw new Error(
@@ -131,7 +131,7 @@ async function waitUntilReady(cli: ChildProcess, logFile: string) {
 }
 
 /** The CLI reports success even when the functions fail to load, so each one is called. */
-async function assertFunctionAnswers(name: string, portOffset: number) {
+async function assertFunctionResponds(name: string, portOffset: number) {
   const origin = `http://${EMULATOR_HOST}:${getEmulatorPorts(portOffset).functions}`;
   const response = await fetch(`${origin}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}/${name}`, {
     method: 'POST',

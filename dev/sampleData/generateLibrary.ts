@@ -34,14 +34,14 @@ const PLANT_NAMES = [
 const LOCATIONS = ['Kitchen shelf', 'Bedroom window', 'Balcony', 'Bathroom', 'Grow tent', null];
 const CARE_TYPES = ['water_change', 'water_change', 'root_check', 'new_leaf'] as const;
 
-function generateEnding(random: Random, isArchived: boolean, lastDay: number): SampleStep[] {
+function generateOutcomeSteps(random: Random, isArchived: boolean, lastDay: number): SampleStep[] {
   const rootingDay = 8 + random.getInteger(14);
   const firstRoots: SampleStep = { day: rootingDay, type: 'first_roots' };
-  const roll = random.getInteger(10);
+  const randomDigit = random.getInteger(10);
   if (!isArchived) {
-    return roll < 6 ? [firstRoots] : [];
+    return randomDigit < 6 ? [firstRoots] : [];
   }
-  if (roll < 2) {
+  if (randomDigit < 2) {
     return [
       {
         day: lastDay,
@@ -51,7 +51,7 @@ function generateEnding(random: Random, isArchived: boolean, lastDay: number): S
       },
     ];
   }
-  return roll < 3
+  return randomDigit < 3
     ? [firstRoots, { day: lastDay, type: 'archive', outcome: 'given', failureReason: null }]
     : [
         firstRoots,
@@ -67,7 +67,7 @@ function generateCutting(
   plantNames: readonly string[],
 ): SampleCutting {
   const lastDay = 24 + random.getInteger(40);
-  const ending = generateEnding(random, isArchived, lastDay);
+  const ending = generateOutcomeSteps(random, isArchived, lastDay);
   const routineStepCount = size.eventCount - ending.filter(step => step.type !== 'archive').length;
   const routineSteps = Array.from({ length: routineStepCount }, (_, index): SampleStep => ({
     day: 1 + random.getInteger(lastDay - 1),

@@ -11,7 +11,7 @@ import type { FakeSyncServer, StoredRecord } from './FakeSyncServer';
 
 const PAGE_SIZE = 100;
 
-export interface ServerLink {
+export interface ServerConnection {
   getSessionUid(): string | null;
   /** Rejects when the request would not reach the server. */
   sendRequest(): Promise<void>;
@@ -21,7 +21,7 @@ export interface ServerLink {
 export class FakeRemoteAccount implements RemoteAccount {
   constructor(
     private readonly server: FakeSyncServer,
-    private readonly connection: ServerLink,
+    private readonly connection: ServerConnection,
     private readonly uid: string,
   ) {}
 

@@ -4,13 +4,13 @@ import type {
 } from '../../../src/domain/serverContract';
 import type { SyncBackend, SyncConnection } from '../../../src/services/SyncBackend';
 import { FaultInjector } from '../FaultInjector';
-import { FakeRemoteAccount, type ServerLink } from './FakeRemoteAccount';
+import { FakeRemoteAccount, type ServerConnection } from './FakeRemoteAccount';
 import type { FakeSyncServer, StoredRecord } from './FakeSyncServer';
 
 /** Longer than the cursors' overlap, so that no test waits for a burst of uploads to leave it. */
 const SERVER_TIME_STEP_MS = 5_000;
 
-class FakeSyncConnection implements SyncConnection, ServerLink {
+class FakeSyncConnection implements SyncConnection, ServerConnection {
   private isClosed = false;
 
   constructor(private readonly backend: FakeSyncBackend) {}

@@ -65,7 +65,7 @@ export class RowReader {
   /** A placeholder such as "-" or "n/a" is blank. */
   isBlank(field: MatchableField): boolean {
     const cell = this.getCell(field);
-    return cell === '' || this.findTerm(field, this.options.vocabulary.blanks) !== undefined;
+    return cell === '' || this.findTerm(field, this.options.vocabulary.blankTerms) !== undefined;
   }
 
   findTerm<Value>(field: MatchableField, terms: TermMap<Value>): Value | undefined {

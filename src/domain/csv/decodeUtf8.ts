@@ -8,7 +8,7 @@ const PERCENT_ENCODED_BYTES = Array.from(
 );
 
 /** True for a UTF-8 continuation byte, and for the line feed that may complete a CRLF. */
-function continuesSequence(byte = 0): boolean {
+function isContinuationByte(byte = 0): boolean {
   return byte >> 6 === 0b10 || byte === LINE_FEED;
 }
 
@@ -29,7 +29,7 @@ export function* decodeUtf8(bytes: Uint8Array): Generator<string> {
   let startIndex = 0;
   while (startIndex < bytes.length) {
     let endIndex = startIndex + CHUNK_BYTES;
-    while (continuesSequence(bytes[endIndex]) && endIndex < startIndex + 2 * CHUNK_BYTES) {
+    while (isContinuationByte(bytes[endIndex]) && endIndex < startIndex + 2 * CHUNK_BYTES) {
       endIndex += 1;
     }
     yield decodeChunk(bytes.subarray(startIndex, endIndex)).replace(/\r\n?/g, '\n');

@@ -42,7 +42,7 @@ function toHeaderKey(cell: string, { fields }: Vocabulary): string {
   return fields.has(fullKey) ? fullKey : toTermKey(heading.replace(/[([（].*/s, ''));
 }
 
-function findBest<Item>(items: readonly Item[], getScore: (item: Item) => number) {
+function findMaxBy<Item>(items: readonly Item[], getScore: (item: Item) => number) {
   const scores = items.map(getScore);
   return items[scores.indexOf(Math.max(...scores))];
 }
@@ -60,7 +60,7 @@ export function matchColumns(headerCells: readonly string[], vocabulary: Vocabul
 }
 
 /** Returns the row with the most known headings, or else the widest row above the first date. */
-function sampleLayout(sample: string, delimiter: string, vocabulary: Vocabulary) {
+function scoreDelimiter(sample: string, delimiter: string, vocabulary: Vocabulary) {
   const rows = Papa.parse<string[]>(sample, {
     delimiter,
     newline: '\n',
@@ -79,11 +79,11 @@ function sampleLayout(sample: string, delimiter: string, vocabulary: Vocabulary)
   const firstHeadingRow = rows.find(row => countMatches(row) >= MIN_HEADER_MATCH_COUNT);
   const firstDataRow = datedRows.find(row => row.rowNumber > (firstHeadingRow?.rowNumber ?? 0));
   const leadingRows = firstDataRow ? rows.slice(0, rows.indexOf(firstDataRow)) : rows;
-  const bestRow = findBest(leadingRows, countMatches);
+  const bestRow = findMaxBy(leadingRows, countMatches);
   const matchCount = bestRow ? countMatches(bestRow) : 0;
   const header = firstHeadingRow
     ? bestRow
-    : findBest(leadingRows, row => countFilledCells(row.cells));
+    : findMaxBy(leadingRows, row => countFilledCells(row.cells));
   return {
     delimiter,
     header: header ?? null,
@@ -98,9 +98,9 @@ function sampleLayout(sample: string, delimiter: string, vocabulary: Vocabulary)
 export function detectLayout(text: string, vocabulary: Vocabulary): SheetLayout {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const candidates = DELIMITERS.filter(delimiter => sample.includes(delimiter)).map(delimiter =>
-    sampleLayout(sample, delimiter, vocabulary),
+    scoreDelimiter(sample, delimiter, vocabulary),
   );
-  const layout = findBest(candidates, ({ score }) => score) ?? { delimiter: ',', header: null };
+  const layout = findMaxBy(candidates, ({ score }) => score) ?? { delimiter: ',', header: null };
   const headerKeys = layout.header?.cells.map(toTermKey) ?? [];
   if (EVENT_COLUMN_NAMES.every(name => headerKeys.includes(toTermKey(name)))) {
     throw new ImportError('event_export', 'The file has one row per event, not per cutting');

@@ -21,7 +21,7 @@ export interface Vocabulary {
   failureReasons: TermMap<FailureReason>;
   booleans: TermMap<boolean>;
   /** Placeholders such as "n/a". */
-  blanks: TermMap<true>;
+  blankTerms: TermMap<true>;
   /** Month numbers from 1 to 12. */
   months: TermMap<number>;
   weekdays: TermMap<true>;

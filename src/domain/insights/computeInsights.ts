@@ -74,7 +74,7 @@ function countStartsPerMonth(
 function countFailures(aggregates: readonly CuttingAggregate[]): FailureCount[] {
   const countByReason = new Map<FailureReason | null, number>();
   for (const aggregate of aggregates) {
-    if (getCuttingResult(aggregate).verdict === 'failed') {
+    if (getCuttingResult(aggregate).status === 'failed') {
       const { failureReason, quantity } = aggregate.cutting;
       countByReason.set(failureReason, (countByReason.get(failureReason) ?? 0) + quantity);
     }

@@ -5,21 +5,21 @@ import { memoizeByReference } from '../memoizeByReference';
 import type { Cutting, CuttingEvent, EventType, Method } from '../records';
 import { getStageAfterEvent, INITIAL_STAGE, POTTED_STAGE, ROOT_NUBS_STAGE } from '../stages';
 
-export type Verdict = 'rooted' | 'failed';
+export type ResultStatus = 'rooted' | 'failed';
 
 /**
  * What one record contributes to the statistics.
  *
  * Every statistic weights a record by its `quantity`. A split moves quantity to a new record that
  * keeps the start and first-roots dates, so the parts sum to the batch and nothing counts twice.
- * An active cutting has no `verdict`, but counts in the median once it has `firstRoots`.
+ * An active cutting has no `status`, but counts in the median once it has `firstRoots`.
  */
 export interface CuttingResult {
   quantity: number;
   /** Null when the cutting is left out of success rates. */
-  verdict: Verdict | null;
+  status: ResultStatus | null;
   /** The method in use at first roots for a success, and the last method otherwise. */
-  verdictMethod: Method;
+  creditedMethod: Method;
   /** `dayNumber` is the N of the cutting's "Day N", so the start date is day 1. */
   firstRoots: { dayNumber: number; method: Method } | null;
 }
@@ -32,7 +32,7 @@ const RELEVANT_EVENT_TYPES = new Set<EventType>([
   'method_change',
 ]);
 
-function getVerdict({ archived, outcome, stage }: Cutting): Verdict | null {
+function getResultStatus({ archived, outcome, stage }: Cutting): ResultStatus | null {
   if (!archived) {
     return null;
   }
@@ -72,8 +72,8 @@ function findFirstRoots({ cutting, events }: CuttingAggregate): CuttingResult['f
 
 export const getCuttingResult = memoizeByReference((aggregate: CuttingAggregate): CuttingResult => {
   const { quantity, method } = aggregate.cutting;
-  const verdict = getVerdict(aggregate.cutting);
+  const status = getResultStatus(aggregate.cutting);
   const firstRoots = findFirstRoots(aggregate);
-  const verdictMethod = verdict === 'rooted' && firstRoots ? firstRoots.method : method;
-  return { quantity, verdict, verdictMethod, firstRoots };
+  const creditedMethod = status === 'rooted' && firstRoots ? firstRoots.method : method;
+  return { quantity, status, creditedMethod, firstRoots };
 });

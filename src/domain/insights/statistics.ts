@@ -45,7 +45,7 @@ function getMedian(countByValue: ReadonlyMap<number, number>, totalCount: number
   return (getValueAt(Math.floor(middleIndex)) + getValueAt(Math.ceil(middleIndex))) / 2;
 }
 
-/** With `method`, counts only the verdicts and the first roots that are credited to that method. */
+/** With `method`, counts only the results and the first roots that are credited to that method. */
 export function computeStatistics(
   aggregates: readonly CuttingAggregate[],
   method?: Method,
@@ -56,10 +56,10 @@ export function computeStatistics(
   const countByDayNumber = new Map<number, number>();
 
   for (const aggregate of aggregates) {
-    const { quantity, verdict, verdictMethod, firstRoots } = getCuttingResult(aggregate);
-    if (verdict && (!method || verdictMethod === method)) {
+    const { quantity, status, creditedMethod, firstRoots } = getCuttingResult(aggregate);
+    if (status && (!method || creditedMethod === method)) {
       finishedCount += quantity;
-      rootedCount += verdict === 'rooted' ? quantity : 0;
+      rootedCount += status === 'rooted' ? quantity : 0;
     }
     if (firstRoots && (!method || firstRoots.method === method)) {
       const { dayNumber } = firstRoots;

@@ -11,7 +11,7 @@ export interface RestorablePhoto extends PhotoEntry {
 
 export interface MissingPhotos {
   /** Not on this phone, and in the backup. */
-  restorable: RestorablePhoto[];
+  restorablePhotos: RestorablePhoto[];
   /** Neither on this phone nor in the backup. */
   unavailableCount: number;
 }
@@ -22,7 +22,7 @@ export async function findMissingPhotos(
   job: Job,
 ): Promise<MissingPhotos> {
   const listedIds = new Set(await mediaStore.listPhotoIds());
-  const missingPhotos: MissingPhotos = { restorable: [], unavailableCount: 0 };
+  const missingPhotos: MissingPhotos = { restorablePhotos: [], unavailableCount: 0 };
 
   async function checkPhoto({ id }: { id: string }): Promise<void> {
     // After a kill, a listed photo may have only its thumbnail.
@@ -31,7 +31,7 @@ export async function findMissingPhotos(
     }
     const entry = index.photoById.get(id);
     if (entry) {
-      missingPhotos.restorable.push({ ...entry, photoId: id });
+      missingPhotos.restorablePhotos.push({ ...entry, photoId: id });
     } else {
       missingPhotos.unavailableCount += 1;
     }

@@ -35,7 +35,7 @@ export interface RestoreResult extends RestoreSummary {
   failedPhotoCount: number;
 }
 
-function countContents({ aggregates }: OpenedBackup): RecordCounts {
+function countOpenedRecords({ aggregates }: OpenedBackup): RecordCounts {
   const totals = createRecordCounts();
   for (const counts of aggregates.map(countBackupRecords)) {
     COLLECTION_NAMES.forEach(name => (totals[name] += counts[name]));
@@ -58,14 +58,14 @@ export function planRestore(job: Job): AppThunk<Promise<RestorePlan | null>> {
       const backup = await readBackup(services, document.uri, job);
       await dispatch(waitForLibrary());
       const changes = await dispatch(restoreRecords(backup.aggregates, { isDryRun: true }, job));
-      const { restorable, unavailableCount } = await findMissingPhotos(services, backup, job);
+      const { restorablePhotos, unavailableCount } = await findMissingPhotos(services, backup, job);
       return {
         fileName: document.name,
         backup,
-        contents: countContents(backup),
+        contents: countOpenedRecords(backup),
         summary: {
           changes,
-          photoFileCount: restorable.length,
+          photoFileCount: restorablePhotos.length,
           unavailablePhotoCount: unavailableCount,
         },
       };
@@ -76,21 +76,25 @@ export function planRestore(job: Job): AppThunk<Promise<RestorePlan | null>> {
 export function restoreBackup(backup: OpenedBackup, job: Job): AppThunk<Promise<RestoreResult>> {
   return (dispatch, _getState, { services }) => {
     async function runRestore(): Promise<RestoreResult> {
-      const { restorable, unavailableCount } = await findMissingPhotos(services, backup, job);
+      const { restorablePhotos, unavailableCount } = await findMissingPhotos(services, backup, job);
       // Extraction verifies checksums, so it comes before the first change.
       const contentUri =
-        restorable.length > 0 ? await extractPhotos(services, backup, restorable, job) : null;
+        restorablePhotos.length > 0
+          ? await extractPhotos(services, backup, restorablePhotos, job)
+          : null;
       const changes = await dispatch(
         restoreRecords(backup.aggregates, { isDryRun: false }, job),
       ).catch((error: unknown) => {
         throw new BackupError('interrupted', `Storing records failed: ${String(error)}`);
       });
-      const storedCount = contentUri ? await storePhotos(services, contentUri, restorable, job) : 0;
+      const storedCount = contentUri
+        ? await storePhotos(services, contentUri, restorablePhotos, job)
+        : 0;
       return {
         changes,
         photoFileCount: storedCount,
         unavailablePhotoCount: unavailableCount,
-        failedPhotoCount: restorable.length - storedCount,
+        failedPhotoCount: restorablePhotos.length - storedCount,
       };
     }
 

@@ -117,7 +117,7 @@ function createVocabulary(): Vocabulary {
       [true, [...SPREADSHEET_TRUE_VALUES, '1', ...getTerms('csv', 'yes', 'synonyms.yes')]],
       [false, [...SPREADSHEET_FALSE_VALUES, '0', 'none', ...getTerms('csv', 'no', 'synonyms.no')]],
     ]),
-    blanks: createTermMap([[true, ['', 'null', ...getTerms('csv', 'synonyms.blank')]]]),
+    blankTerms: createTermMap([[true, ['', 'null', ...getTerms('csv', 'synonyms.blank')]]]),
     months: createTermMap(
       [getCalendarNames('month', monthDates), EXTRA_MONTH_NAMES].flatMap(namesByMonth =>
         namesByMonth.map((names, index) => [index + 1, names] as const),

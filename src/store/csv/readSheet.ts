@@ -82,9 +82,9 @@ function splitRows(text: string, delimiter: string, firstRowNumber: number): Pro
 
 /** Rejects with an `ImportError` when the file as a whole cannot be imported. */
 export async function readSheet(bytes: Uint8Array): Promise<Sheet> {
-  const pieces: string[] = [];
-  await forEachInSlices(decodeUtf8(bytes), piece => void pieces.push(piece));
-  const text = pieces.join('');
+  const textChunks: string[] = [];
+  await forEachInSlices(decodeUtf8(bytes), chunk => void textChunks.push(chunk));
+  const text = textChunks.join('');
   const vocabulary = getVocabulary();
   await yieldToEventLoop();
   const { delimiter, header } = detectLayout(text, vocabulary);

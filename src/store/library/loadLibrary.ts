@@ -17,7 +17,7 @@ function loadActiveData(database: LocalDatabase): AppThunk<Promise<void>> {
       }
     }
     const deviceId = await services.device.getDeviceId();
-    dispatch(aggregatesStored(await database.aggregates.loadActive()));
+    dispatch(aggregatesStored(await database.aggregates.loadActiveAggregates()));
     dispatch(libraryStatusChanged({ isOpen: true, deviceId }));
   };
 }

@@ -32,7 +32,7 @@ export class AggregateRepository {
   }
 
   /** Loads every active aggregate, and any whose hint outlived a kill. */
-  loadActive(): Promise<StoredAggregate[]> {
+  loadActiveAggregates(): Promise<StoredAggregate[]> {
     return this.loadAggregates([...this.activeHintIds].filter(id => this.unloadedIds.has(id)));
   }
 

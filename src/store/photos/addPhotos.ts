@@ -35,7 +35,7 @@ function addPickedPhoto(cuttingId: string, pickedPhoto: PickedPhoto): AppThunk<P
     if (changes.length > 0) {
       dispatch(photoAdded(id));
     } else {
-      // The sweep at the next launch retries a failed removal.
+      // The scan for orphan files at the next launch retries a failed removal.
       await mediaStore.remove(id).catch(() => {});
     }
     return status === 'saved' ? changes : 'not_stored';

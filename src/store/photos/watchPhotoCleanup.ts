@@ -68,16 +68,16 @@ function removeCandidateFiles(candidateIds: Set<string>): AppThunk<Promise<numbe
 export function watchPhotoCleanup(): AppThunk<Unsubscribe> {
   return (dispatch, getState, { services: { clock, device, mediaStore } }) => {
     const candidateIds = new Set<string>();
-    let isSweepDue = false;
+    let isOrphanScanDue = false;
 
     async function runCleanup(): Promise<number | null> {
       if (!selectCanRemoveFiles(getState())) {
         return null;
       }
-      if (!isSweepDue) {
+      if (!isOrphanScanDue) {
         return dispatch(removeCandidateFiles(candidateIds));
       }
-      isSweepDue = false;
+      isOrphanScanDue = false;
       const storedIds = await mediaStore.listPhotoIds();
       storedIds.filter(id => !hasLiveRecord(getState(), id)).forEach(id => candidateIds.add(id));
       return 0;
@@ -86,13 +86,13 @@ export function watchPhotoCleanup(): AppThunk<Unsubscribe> {
     const job = new BackgroundJob(() =>
       runCleanup().catch(() => {
         dispatch(logDiagnostic('photos/cleanup_failed'));
-        isSweepDue = true;
+        isOrphanScanDue = true;
         return null;
       }),
     );
 
     function requestCleanup(): void {
-      if (isSweepDue || candidateIds.size > 0) {
+      if (isOrphanScanDue || candidateIds.size > 0) {
         job.requestRun();
       }
     }
@@ -108,7 +108,7 @@ export function watchPhotoCleanup(): AppThunk<Unsubscribe> {
         watchSelector(
           state => state.library.loadStatus === 'loaded',
           isLoaded => {
-            isSweepDue = isLoaded;
+            isOrphanScanDue = isLoaded;
             requestCleanup();
           },
         ),

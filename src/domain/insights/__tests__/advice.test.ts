@@ -14,7 +14,7 @@ import {
   createRootsStep,
 } from '../../../../dev/testing/sampleCuttings';
 
-function buildPotted(method: Method, quantity: number, rootingDay = 10): CuttingAggregate {
+function buildPottedCutting(method: Method, quantity: number, rootingDay = 10): CuttingAggregate {
   return buildCutting(
     { method, quantity },
     createRootsStep(rootingDay),
@@ -22,7 +22,7 @@ function buildPotted(method: Method, quantity: number, rootingDay = 10): Cutting
   );
 }
 
-function buildFailed(method: Method, quantity: number): CuttingAggregate {
+function buildFailedCutting(method: Method, quantity: number): CuttingAggregate {
   return buildCutting({ method, quantity }, createArchiveStep('failed'));
 }
 
@@ -37,25 +37,33 @@ function getBestMethod(...aggregates: CuttingAggregate[]): Method | undefined {
 describe('findBestMethod', () => {
   it('picks the highest success rate over the most successes', () => {
     expect(
-      getBestMethod(buildPotted('water', 9), buildFailed('water', 1), buildPotted('leca', 3)),
+      getBestMethod(
+        buildPottedCutting('water', 9),
+        buildFailedCutting('water', 1),
+        buildPottedCutting('leca', 3),
+      ),
     ).toBe('leca');
   });
 
   it('picks the faster of two equally successful methods', () => {
-    expect(getBestMethod(buildPotted('water', 3, 15), buildPotted('soil', 3, 8))).toBe('soil');
+    expect(
+      getBestMethod(buildPottedCutting('water', 3, 15), buildPottedCutting('soil', 3, 8)),
+    ).toBe('soil');
   });
 
   it('ignores a method with two results', () => {
-    expect(getBestMethod(buildPotted('water', 2))).toBeUndefined();
+    expect(getBestMethod(buildPottedCutting('water', 2))).toBeUndefined();
   });
 
   it('does not recommend a method that mostly fails', () => {
-    expect(getBestMethod(buildPotted('water', 1), buildFailed('water', 2))).toBeUndefined();
+    expect(
+      getBestMethod(buildPottedCutting('water', 1), buildFailedCutting('water', 2)),
+    ).toBeUndefined();
   });
 });
 
 describe('estimateRootingTime', () => {
-  const plant = createPlant(buildPotted('water', 4, 10), buildPotted('soil', 3, 20));
+  const plant = createPlant(buildPottedCutting('water', 4, 10), buildPottedCutting('soil', 3, 20));
 
   it('uses the history of the same method', () => {
     expect(estimateRootingTime(plant, 'soil')).toEqual({
@@ -74,16 +82,16 @@ describe('estimateRootingTime', () => {
   });
 
   it('returns null with two results', () => {
-    expect(estimateRootingTime(createPlant(buildPotted('water', 2)), 'water')).toBeNull();
+    expect(estimateRootingTime(createPlant(buildPottedCutting('water', 2)), 'water')).toBeNull();
   });
 });
 
 describe('compareRootingSpeed', () => {
   it('returns null when two methods tie for the fastest', () => {
     const plant = createPlant(
-      buildPotted('water', 3),
-      buildPotted('soil', 3),
-      buildPotted('leca', 3, 20),
+      buildPottedCutting('water', 3),
+      buildPottedCutting('soil', 3),
+      buildPottedCutting('leca', 3, 20),
     );
 
     expect(compareRootingSpeed(plant)).toBeNull();
@@ -91,7 +99,9 @@ describe('compareRootingSpeed', () => {
 
   it('returns null when only one method has three results', () => {
     expect(
-      compareRootingSpeed(createPlant(buildPotted('water', 9), buildPotted('soil', 2, 20))),
+      compareRootingSpeed(
+        createPlant(buildPottedCutting('water', 9), buildPottedCutting('soil', 2, 20)),
+      ),
     ).toBeNull();
   });
 });
@@ -106,6 +116,6 @@ describe('isAwaitingRoots', () => {
   });
 
   it('is false for an archived cutting', () => {
-    expect(isAwaitingRoots(buildFailed('water', 1))).toBe(false);
+    expect(isAwaitingRoots(buildFailedCutting('water', 1))).toBe(false);
   });
 });

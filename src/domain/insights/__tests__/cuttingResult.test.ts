@@ -17,8 +17,8 @@ function changeMethod(aggregate: CuttingAggregate, method: Method, date: string)
   return applyToAggregate(aggregate, edit) as CuttingAggregate;
 }
 
-describe('verdict', () => {
-  const waitingStep: SampleStep = { day: 5, type: 'stage_change', stageTo: 3 };
+describe('status', () => {
+  const stage3Step: SampleStep = { day: 5, type: 'stage_change', stageTo: 3 };
 
   it.each<[string, SampleStep[], string | null]>([
     ['a potted cutting', [createArchiveStep('potted')], 'rooted'],
@@ -27,16 +27,16 @@ describe('verdict', () => {
       [createRootsStep(5), createArchiveStep('failed')],
       'failed',
     ],
-    ['a gift at stage 4', [createRootsStep(5), createArchiveStep('given')], 'rooted'],
-    ['a gift at stage 3', [waitingStep, createArchiveStep('given')], null],
+    ['a cutting given away at stage 4', [createRootsStep(5), createArchiveStep('given')], 'rooted'],
+    ['a cutting given away at stage 3', [stage3Step, createArchiveStep('given')], null],
     [
       'an archived cutting without an outcome',
       [createRootsStep(5), createArchiveStep('none')],
       null,
     ],
     ['an active cutting with roots', [createRootsStep(5)], null],
-  ])('of %s', (_description, steps, expectedVerdict) => {
-    expect(getCuttingResult(buildCutting({}, ...steps)).verdict).toBe(expectedVerdict);
+  ])('of %s', (_description, steps, expectedStatus) => {
+    expect(getCuttingResult(buildCutting({}, ...steps)).status).toBe(expectedStatus);
   });
 });
 
@@ -91,7 +91,7 @@ describe('first roots', () => {
 it('credits a success to the method in which the roots appeared', () => {
   const aggregate = buildCutting({}, createRootsStep(10), createArchiveStep('potted'));
 
-  expect(getCuttingResult(changeMethod(aggregate, 'soil', '2027-01-20')).verdictMethod).toBe(
+  expect(getCuttingResult(changeMethod(aggregate, 'soil', '2027-01-20')).creditedMethod).toBe(
     'water',
   );
 });
@@ -99,7 +99,7 @@ it('credits a success to the method in which the roots appeared', () => {
 it('credits a failure to the last method', () => {
   const aggregate = buildCutting({}, createRootsStep(10), createArchiveStep('failed'));
 
-  expect(getCuttingResult(changeMethod(aggregate, 'soil', '2027-01-20')).verdictMethod).toBe(
+  expect(getCuttingResult(changeMethod(aggregate, 'soil', '2027-01-20')).creditedMethod).toBe(
     'soil',
   );
 });

@@ -73,7 +73,7 @@ it('carries neither the unlock nor device-local fields', async () => {
   );
 });
 
-it('leaves out a deleted cutting', async () => {
+it('omits a deleted cutting', async () => {
   const app = await launchApp();
   const cuttingId = await addCutting(app);
   await app.store.dispatch(deleteCutting(cuttingId));
@@ -92,7 +92,7 @@ it('downloads a photo that is only in iCloud', async () => {
   expect(Object.keys(files)).toContain(`photos-0001/${photoId}.jpg`);
 });
 
-it('reports a photo that it cannot get', async () => {
+it('reports a photo whose file is unavailable', async () => {
   const { app, photoId } = await launchAppWithPhotos(2);
   await app.services.mediaStore.remove(photoId);
 

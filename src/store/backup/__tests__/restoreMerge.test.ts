@@ -155,7 +155,7 @@ describe('an event that was deleted since the backup', () => {
     return { app, cuttingId, dueDate };
   }
 
-  it('brings its stage back', async () => {
+  it('restores its stage', async () => {
     const { app, cuttingId } = await restoreDeletedEvent('first_roots');
 
     expect(getAggregate(app, cuttingId).cutting.stage).toBe(4);

@@ -23,7 +23,7 @@ async function deleteAfterBackup() {
   return { environment, device, zip };
 }
 
-it('brings a deleted cutting back on the other device too', async () => {
+it('restores a deleted cutting on the other device too', async () => {
   const { environment, device, zip } = await deleteAfterBackup();
   const otherDevice = await launchDevice(environment, device);
 

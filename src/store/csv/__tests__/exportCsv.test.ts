@@ -77,7 +77,7 @@ it('includes the events of an archived cutting', async () => {
   expect(await exportRows()).toMatchObject([{ archived: 'true', outcome: 'failed' }]);
 });
 
-it('leaves out deleted events and deleted cuttings', async () => {
+it('omits deleted events and deleted cuttings', async () => {
   const id = await addCuttingWithNote('Deleted event');
   await app.store.dispatch(deleteEvent(id, getAggregate(app, id).events[0]?.id ?? ''));
   await app.store.dispatch(deleteCutting(await addCuttingWithNote('Deleted cutting')));

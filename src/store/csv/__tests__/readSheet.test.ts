@@ -67,7 +67,7 @@ it('does not take a column of plant numbers for the plant', async () => {
   expect(mapping).toEqual({ parentPlant: 1, startDate: 2, quantity: 3 });
 });
 
-it('tells headings apart by their bracketed text', async () => {
+it('distinguishes headings by their bracketed text', async () => {
   const { mapping } = await readText('Plant,Date (rooted),Date (started)\nA,,2026-01-05');
   expect(mapping).toEqual({ parentPlant: 0, firstRootsDate: 1, startDate: 2 });
 });

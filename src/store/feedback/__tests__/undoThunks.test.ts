@@ -36,7 +36,7 @@ it('reverts an event with its effects on the stage and the reminder', async () =
   expect(getReminder(app, cuttingId, 'root_check').nextDueDate).toBe('2027-03-08');
 });
 
-it('brings back a deleted event', async () => {
+it('restores a deleted event', async () => {
   await app.store.dispatch(logEvent(cuttingId, { type: 'new_leaf' }));
   await runWithUndo(deleteEvent(cuttingId, getAggregate(app, cuttingId).events[0].id));
 
@@ -45,7 +45,7 @@ it('brings back a deleted event', async () => {
   expect(getHistory(getAggregate(app, cuttingId).events)).toMatchObject([{ type: 'new_leaf' }]);
 });
 
-it('brings back no event of a cutting that was deleted meanwhile', async () => {
+it('restores no event of a cutting that was deleted meanwhile', async () => {
   await app.store.dispatch(logEvent(cuttingId, { type: 'new_leaf' }));
   await runWithUndo(deleteEvent(cuttingId, getAggregate(app, cuttingId).events[0].id));
   await app.store.dispatch(deleteCutting(cuttingId));

@@ -31,7 +31,7 @@ const FIRST_NOTIFICATION = '2027-03-06 09:00 Water change: Pothos';
 const archiveAsGiven = (cuttingId: string) =>
   archiveCutting(cuttingId, { outcome: 'given', failureReason: null });
 
-async function launchReconciled(...parameters: Parameters<typeof launchWithReminder>) {
+async function launchAndReconcile(...parameters: Parameters<typeof launchWithReminder>) {
   const fixture = await launchWithReminder(...parameters);
   await runReconciler();
   return { ...fixture, notifier: fixture.app.services.notifier };
@@ -39,7 +39,7 @@ async function launchReconciled(...parameters: Parameters<typeof launchWithRemin
 
 describe('the plan', () => {
   it('has the task, then one overdue summary on each of the next three days', async () => {
-    const { notifier } = await launchReconciled();
+    const { notifier } = await launchAndReconcile();
 
     expect(notifier.listPending().map(describeNotification)).toEqual([
       FIRST_NOTIFICATION,
@@ -50,7 +50,7 @@ describe('the plan', () => {
   });
 
   it('shows the label and the location', async () => {
-    const { app, cuttingId, notifier } = await launchReconciled();
+    const { app, cuttingId, notifier } = await launchAndReconcile();
 
     await app.store.dispatch(editCutting(cuttingId, { label: 'Jar 2', location: 'Kitchen' }));
     await runReconciler();
@@ -66,7 +66,7 @@ describe('the plan', () => {
   });
 
   it('merges four tasks at one minute into a summary', async () => {
-    const { app, cuttingId, notifier } = await launchReconciled();
+    const { app, cuttingId, notifier } = await launchAndReconcile();
     await addCuttings(app, 2);
     await addReminder(app, cuttingId, { kind: 'root_check' });
 
@@ -121,7 +121,7 @@ describe('the plan', () => {
 
 describe('after a change', () => {
   it('has one notification at 17:50 and none at 16:00 when the time moves', async () => {
-    const { app, cuttingId, reminderId } = await launchReconciled({ timeOfDay: '16:00' });
+    const { app, cuttingId, reminderId } = await launchAndReconcile({ timeOfDay: '16:00' });
     const details = { ...DEFAULT_REMINDER_DETAILS, timeOfDay: '17:50' };
 
     await app.store.dispatch(saveReminder(cuttingId, { reminderId, details }));
@@ -135,7 +135,7 @@ describe('after a change', () => {
     ['pausing the reminder', pauseReminder],
     ['deleting the reminder', deleteReminder],
   ])('cancels everything on %s', async (_description, createThunk) => {
-    const { app, cuttingId, reminderId, notifier } = await launchReconciled();
+    const { app, cuttingId, reminderId, notifier } = await launchAndReconcile();
 
     await app.store.dispatch(createThunk(cuttingId, reminderId));
     await runReconciler();
@@ -144,7 +144,7 @@ describe('after a change', () => {
   });
 
   it('reschedules on unarchiving', async () => {
-    const { app, cuttingId } = await launchReconciled();
+    const { app, cuttingId } = await launchAndReconcile();
     await app.store.dispatch(archiveAsGiven(cuttingId));
     await runReconciler();
 
@@ -154,7 +154,7 @@ describe('after a change', () => {
   });
 
   it('cancels everything when reminders are turned off for this device', async () => {
-    const { app, notifier } = await launchReconciled();
+    const { app, notifier } = await launchAndReconcile();
 
     await app.store.dispatch(updatePreferences({ areNotificationsEnabled: false }));
     await runReconciler();
@@ -163,7 +163,7 @@ describe('after a change', () => {
   });
 
   it('makes no call for an unrelated event', async () => {
-    const { app, cuttingId, notifier } = await launchReconciled();
+    const { app, cuttingId, notifier } = await launchAndReconcile();
     const callCount = notifier.calls.length;
 
     await app.store.dispatch(logEvent(cuttingId, { type: 'new_leaf' }));
@@ -173,7 +173,7 @@ describe('after a change', () => {
   });
 
   it('keeps the local hour in a new time zone', async () => {
-    const { app, notifier } = await launchReconciled();
+    const { app, notifier } = await launchAndReconcile();
 
     setTimeZone('Asia/Tokyo');
     app.services.clock.advanceDays(0);
@@ -183,7 +183,7 @@ describe('after a change', () => {
   });
 
   it('translates the text and the buttons into a new language', async () => {
-    const { app, notifier } = await launchReconciled();
+    const { app, notifier } = await launchAndReconcile();
     // A private-use tag, so that the test does not depend on a shipped translation.
     const bundle = { taskWithName: '{{name}} – {{task}}', notification: { done: 'Erledigt' } };
     i18n.addResourceBundle('qaa', 'reminders', bundle);
@@ -197,7 +197,7 @@ describe('after a change', () => {
 
 describe('past notifications', () => {
   it('stay delivered until their task is done in the app', async () => {
-    const { app, cuttingId, notifier } = await launchReconciled();
+    const { app, cuttingId, notifier } = await launchAndReconcile();
     advanceClockTo(app, '2027-03-07 10:00');
     await runReconciler();
     expect(notifier.deliveredById.size).toBe(2);
@@ -209,7 +209,7 @@ describe('past notifications', () => {
   });
 
   it('lose the overdue summary when only a task of today is left', async () => {
-    const { app, cuttingId, notifier } = await launchReconciled();
+    const { app, cuttingId, notifier } = await launchAndReconcile();
     await addReminder(app, cuttingId, { kind: 'root_check', intervalDays: 6 });
     await runReconciler();
     advanceClockTo(app, '2027-03-07 10:00');
@@ -223,7 +223,7 @@ describe('past notifications', () => {
   });
 
   it('stay pending while the system delivers them late', async () => {
-    const { app } = await launchReconciled();
+    const { app } = await launchAndReconcile();
 
     app.services.clock.setNow(toInstant('2027-03-06', '09:10'));
 
@@ -233,7 +233,7 @@ describe('past notifications', () => {
 
 describe('failures', () => {
   it('cancels nothing when the library fails to load', async () => {
-    const { app, notifier } = await launchReconciled();
+    const { app, notifier } = await launchAndReconcile();
     app.stop();
     app.services.storage.readFaults.error = new Error('I/O error');
 

@@ -149,7 +149,7 @@ describe('clearing the library', () => {
     expect(selectStoredAggregates((await relaunchApp(app)).store.getState())).toEqual([]);
   });
 
-  it('keeps the keys of other libraries', async () => {
+  it('keeps keys outside the snipling/ prefix', async () => {
     app.services.storage.values.set('firebase:authUser', 'session');
 
     await app.store.dispatch(clearLibrary());

@@ -81,14 +81,14 @@ describe('addPhotos', () => {
     expect(getPhotos(app, cuttingId)).toEqual([]);
   });
 
-  it('adds the other photos and says why when one is unreadable', async () => {
+  it('adds the other photos and shows the cause when one is unreadable', async () => {
     const unreadablePhoto = { uri: `file://${__filename}`, takenAt: null };
     await app.store.dispatch(addPhotos(cuttingId, [unreadablePhoto, createPickedPhoto()]));
     expect(getPhotos(app, cuttingId)).toHaveLength(1);
     expect(getNotice()?.message).toMatch(/^A photo couldn’t be read/);
   });
 
-  it('saves no record and says why when the file cannot be stored', async () => {
+  it('saves no record and shows the cause when the file cannot be stored', async () => {
     app.services.mediaStore.faults.error = new Error('ENOSPC');
     await app.store.dispatch(addPhotos(cuttingId, [createPickedPhoto()]));
     expect(getPhotos(app, cuttingId)).toEqual([]);
@@ -155,7 +155,7 @@ describe('pickPhotos', () => {
     expect(photos).toMatchObject([{ takenAt: app.services.clock.getNow() }]);
   });
 
-  it('says nothing when the user cancels', async () => {
+  it('shows no notice when the user cancels', async () => {
     app.services.photoPicker.result = { status: 'cancelled' };
     expect(await app.store.dispatch(pickPhotos('camera'))).toEqual([]);
     expect(getNotice()).toBeNull();

@@ -13,7 +13,7 @@ export async function runDueJobs(): Promise<void> {
   await jest.advanceTimersByTimeAsync(100);
 }
 
-/** Needs fake timers. Resolves once the launch's own sweep has finished. */
+/** Needs fake timers. Resolves once the launch's scan for orphan files has finished. */
 export async function launchAppWithPhoto(): Promise<{ app: TestApp; photo: Photo }> {
   const app = await launchApp();
   const photo = await addTestPhoto(app, await addCutting(app));

@@ -86,7 +86,7 @@ describe('sharePhoto', () => {
     ]);
   });
 
-  it('says that a photo without a file is on another device', async () => {
+  it('reports that a photo without a file is on another device', async () => {
     await app.services.mediaStore.remove(firstPhoto.id);
     await app.store.dispatch(sharePhoto(firstPhoto));
     expect(app.store.getState().feedback.notice?.message).toMatch(/on another device/);

@@ -106,7 +106,7 @@ describe('a deletion from another device', () => {
   });
 });
 
-describe('the sweep', () => {
+describe('the scan for orphan files', () => {
   it('removes only the files without a record at launch', async () => {
     await app.services.mediaStore.put(createUuid(), createFakeImage());
     app = await relaunchApp(app);

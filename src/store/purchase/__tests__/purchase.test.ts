@@ -149,7 +149,7 @@ describe('watchPurchases', () => {
     expect(store.getState().feedback.isUpgradeSheetOpen).toBe(false);
   });
 
-  it('does not thank the user again at a later launch', async () => {
+  it('does not show the purchase notice again at a later launch', async () => {
     const { store } = await relaunchApp(await launchUnlockedApp());
     await yieldToEventLoop();
 

@@ -11,7 +11,7 @@ import { selectDueTaskCount, selectStoredResumeDate } from '../reminderSelectors
 
 jest.useFakeTimers();
 
-async function launchPaused(resumeDate = '2027-03-15') {
+async function launchWithPausedReminders(resumeDate = '2027-03-15') {
   const fixture = await launchWithReminder();
   await fixture.app.store.dispatch(pauseAllReminders(resumeDate));
   await runReconciler();
@@ -19,7 +19,7 @@ async function launchPaused(resumeDate = '2027-03-15') {
 }
 
 it('schedules the first notification on the resume date', async () => {
-  const { app } = await launchPaused();
+  const { app } = await launchWithPausedReminders();
 
   expect(app.services.notifier.listPending()[0]).toMatchObject({
     at: toInstant('2027-03-15', '09:00'),
@@ -28,13 +28,13 @@ it('schedules the first notification on the resume date', async () => {
 });
 
 it('keeps the date of a task that falls due after the pause', async () => {
-  const { app } = await launchPaused('2027-03-04');
+  const { app } = await launchWithPausedReminders('2027-03-04');
 
   expect(await getPendingTasks(app)).toEqual(['2027-03-06 09:00 Water change: Pothos']);
 });
 
 it('counts no task as due during the pause', async () => {
-  const { app } = await launchPaused();
+  const { app } = await launchWithPausedReminders();
 
   advanceClockTo(app, '2027-03-14 23:00');
 
@@ -42,7 +42,7 @@ it('counts no task as due during the pause', async () => {
 });
 
 it('makes missed tasks due on the resume date and logs nothing', async () => {
-  const { app, cuttingId, getStoredReminder } = await launchPaused();
+  const { app, cuttingId, getStoredReminder } = await launchWithPausedReminders();
 
   advanceClockTo(app, '2027-03-16 08:00');
   await runReconciler();
@@ -53,7 +53,7 @@ it('makes missed tasks due on the resume date and logs nothing', async () => {
 });
 
 it('applies Done from the notification of the resume date', async () => {
-  const { app, getStoredReminder } = await launchPaused();
+  const { app, getStoredReminder } = await launchWithPausedReminders();
   advanceClockTo(app, '2027-03-15 09:01');
 
   await app.services.notifier.emitAction('done', getDeliveredNotification(app));
@@ -62,7 +62,7 @@ it('applies Done from the notification of the resume date', async () => {
 });
 
 it('makes missed tasks due today when the user resumes early', async () => {
-  const { app } = await launchPaused();
+  const { app } = await launchWithPausedReminders();
   advanceClockTo(app, '2027-03-10 08:00');
 
   await app.store.dispatch(resumeAllReminders());

@@ -19,14 +19,14 @@ import {
   snoozeReminder,
 } from '../reminderThunks';
 
-async function setUp(overrides: Partial<ReminderDetails> = {}) {
+async function launchWithReminderActions(overrides: Partial<ReminderDetails> = {}) {
   const fixture = await launchWithReminder(overrides);
   const { app, cuttingId, reminderId, getStoredReminder } = fixture;
   const { dispatch } = app.store;
   return {
     ...fixture,
-    complete: () => dispatch(completeTasksWithUndo([getStoredReminder()])),
-    snooze: (dayCount: number) =>
+    completeCurrentTask: () => dispatch(completeTasksWithUndo([getStoredReminder()])),
+    snoozeCurrentTask: (dayCount: number) =>
       dispatch(
         snoozeReminder(cuttingId, {
           reminderId,
@@ -34,7 +34,7 @@ async function setUp(overrides: Partial<ReminderDetails> = {}) {
           dayCount,
         }),
       ),
-    edit: (details: Partial<ReminderDetails>) =>
+    editReminder: (details: Partial<ReminderDetails>) =>
       dispatch(
         saveReminder(cuttingId, {
           reminderId,
@@ -46,18 +46,21 @@ async function setUp(overrides: Partial<ReminderDetails> = {}) {
 
 describe('completing', () => {
   it('keeps 08:00 local across the start of daylight saving', async () => {
-    const { app, complete, getStoredReminder } = await setUp({ timeOfDay: '08:00' });
+    const { app, completeCurrentTask, getStoredReminder } = await launchWithReminderActions({
+      timeOfDay: '08:00',
+    });
     advanceClockTo(app, '2027-03-25 08:05');
 
-    await complete();
+    await completeCurrentTask();
 
     expect(getNextDue(getStoredReminder())).toBe(Date.parse('2027-03-30T08:00:00+02:00'));
   });
 
   it('is due in 3 days when a 5-day task is logged as done 2 days ago', async () => {
-    const { app, cuttingId, complete, getStoredReminder } = await setUp();
+    const { app, cuttingId, completeCurrentTask, getStoredReminder } =
+      await launchWithReminderActions();
     advanceClockTo(app, '2027-03-10 10:00');
-    await complete();
+    await completeCurrentTask();
     const eventId = getLiveEvents(app, cuttingId)[0]?.id ?? '';
 
     const at = toInstant('2027-03-08', '10:00');
@@ -71,18 +74,18 @@ describe('completing', () => {
     ['an upcoming task', '2027-03-03 10:00'],
     ['a task whose due date the completion does not change', '2027-03-01 11:00'],
   ])('logs once for a double tap on %s', async (_description, dateTime) => {
-    const { app, cuttingId, complete } = await setUp();
+    const { app, cuttingId, completeCurrentTask } = await launchWithReminderActions();
     advanceClockTo(app, dateTime);
 
-    await complete();
-    await complete();
+    await completeCurrentTask();
+    await completeCurrentTask();
 
     expect(getLiveEvents(app, cuttingId)).toHaveLength(1);
   });
 
   it('can be undone after a double tap', async () => {
-    const { app, cuttingId, complete } = await setUp();
-    await Promise.all([complete(), complete()]);
+    const { app, cuttingId, completeCurrentTask } = await launchWithReminderActions();
+    await Promise.all([completeCurrentTask(), completeCurrentTask()]);
 
     await app.store.dispatch(undoLastAction());
 
@@ -90,17 +93,19 @@ describe('completing', () => {
   });
 
   it('logs a daily task again on the next day', async () => {
-    const { app, cuttingId, complete } = await setUp({ intervalDays: 1 });
-    await complete();
+    const { app, cuttingId, completeCurrentTask } = await launchWithReminderActions({
+      intervalDays: 1,
+    });
+    await completeCurrentTask();
     advanceClockTo(app, '2027-03-02 07:00');
 
-    await complete();
+    await completeCurrentTask();
 
     expect(getLiveEvents(app, cuttingId)).toHaveLength(2);
   });
 
   it('reverts the tasks of several cuttings with one Undo', async () => {
-    const { app } = await setUp();
+    const { app } = await launchWithReminderActions();
     await addCutting(app, { parentPlant: 'Monstera' });
     advanceClockTo(app, '2027-03-09 10:00');
     const { dispatch, getState } = app.store;
@@ -113,7 +118,7 @@ describe('completing', () => {
   });
 
   it('completes two tasks of one cutting in one write', async () => {
-    const { app } = await setUp();
+    const { app } = await launchWithReminderActions();
     const cuttingId = await addCutting(app);
 
     await app.store.dispatch(completeTasksWithUndo(getAggregate(app, cuttingId).reminders));
@@ -127,10 +132,10 @@ describe('completing', () => {
 
 describe('snoozing', () => {
   it('keeps the interval and logs no event', async () => {
-    const { app, cuttingId, snooze } = await setUp();
+    const { app, cuttingId, snoozeCurrentTask } = await launchWithReminderActions();
     advanceClockTo(app, '2027-03-06 10:00');
 
-    await snooze(2);
+    await snoozeCurrentTask(2);
 
     expect(getReminder(app, cuttingId, 'water_change')).toMatchObject({
       nextDueDate: '2027-03-08',
@@ -143,10 +148,10 @@ describe('snoozing', () => {
     ['today when the task is overdue', '2027-03-20 10:00', '2027-03-22'],
     ['the due date when the task is upcoming', '2027-03-02 10:00', '2027-03-08'],
   ])('counts from %s', async (_description, dateTime, expectedDate) => {
-    const { app, snooze, getStoredReminder } = await setUp();
+    const { app, snoozeCurrentTask, getStoredReminder } = await launchWithReminderActions();
     advanceClockTo(app, dateTime);
 
-    await snooze(2);
+    await snoozeCurrentTask(2);
 
     expect(getStoredReminder().nextDueDate).toBe(expectedDate);
   });
@@ -154,28 +159,30 @@ describe('snoozing', () => {
 
 describe('editing', () => {
   it('counts a new interval from the last completion', async () => {
-    const { app, complete, edit, getStoredReminder } = await setUp();
+    const { app, completeCurrentTask, editReminder, getStoredReminder } =
+      await launchWithReminderActions();
     advanceClockTo(app, '2027-03-06 10:00');
-    await complete();
+    await completeCurrentTask();
     advanceClockTo(app, '2027-03-08 10:00');
 
-    await edit({ intervalDays: 10 });
+    await editReminder({ intervalDays: 10 });
 
     expect(getStoredReminder().nextDueDate).toBe('2027-03-16');
   });
 
   it('keeps a snooze when only the time changes', async () => {
-    const { snooze, edit, getStoredReminder } = await setUp();
-    await snooze(2);
+    const { snoozeCurrentTask, editReminder, getStoredReminder } =
+      await launchWithReminderActions();
+    await snoozeCurrentTask(2);
 
-    await edit({ timeOfDay: '18:00' });
+    await editReminder({ timeOfDay: '18:00' });
 
     expect(getStoredReminder()).toMatchObject({ nextDueDate: '2027-03-08', timeOfDay: '18:00' });
   });
 });
 
 it('makes a resumed reminder due today instead of overdue', async () => {
-  const { app, cuttingId, reminderId, getStoredReminder } = await setUp();
+  const { app, cuttingId, reminderId, getStoredReminder } = await launchWithReminderActions();
   await app.store.dispatch(pauseReminder(cuttingId, reminderId));
   advanceClockTo(app, '2027-03-20 10:00');
 
