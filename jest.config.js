@@ -30,6 +30,9 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 60_000,
+  // On two cores Jest would otherwise run every file in one process, whose memory only grows.
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       ...sharedConfig,
