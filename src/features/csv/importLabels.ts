@@ -35,6 +35,6 @@ export function describeProblem(problem: RowProblem): string {
     field: i18n.t(`csv:field.${problem.field}`),
     value: shortenCell(problem.value),
     limit: problem.limit,
-    choices: getChoiceLabels(problem.field).join(', '),
+    choices: getChoiceLabels(problem.field).join(i18n.t('reminders:listSeparator')),
   });
 }

@@ -15,7 +15,6 @@ export const editCutting = createCuttingThunk(cuttingActions.editCutting);
 export const archiveCutting = createCuttingThunk(archiveActions.archiveCutting);
 export const correctOutcome = createCuttingThunk(archiveActions.correctOutcome);
 export const logEvent = createCuttingThunk(eventActions.logEvent);
-export const completeReminder = createCuttingThunk(eventActions.completeReminder);
 export const changeStage = createCuttingThunk(eventActions.changeStage);
 export const editEvent = createCuttingThunk(eventActions.editEvent);
 export const deleteEvent = createCuttingThunk(eventActions.deleteEvent);

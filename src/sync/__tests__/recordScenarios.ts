@@ -4,7 +4,8 @@ import { launchDevice } from '../../../dev/testing/sync/SyncDevice';
 import type { SyncEnvironment } from '../../../dev/testing/sync/SyncEnvironment';
 import { applyRecordSet, toRecordSet } from '../../domain/aggregate';
 import { isLive } from '../../domain/records';
-import { completeReminder, deleteCutting, logEvent } from '../../store/library/cuttingThunks';
+import { deleteCutting, logEvent } from '../../store/library/cuttingThunks';
+import { completeTask } from '../../store/reminders/reminderThunks';
 import { createAggregateGetter, selectAggregate } from '../../store/library/librarySelectors';
 import { updateAggregates } from '../../store/library/updateAggregates';
 import { selectPendingCount } from '../pendingRecords';
@@ -45,9 +46,7 @@ export function describeRecordScenarios(environment: SyncEnvironment): void {
       const { id, nextDueDate } = getReminder(first, cuttingId, 'water_change');
       first.backend.resetCounts();
 
-      await first.store.dispatch(
-        completeReminder(cuttingId, { reminderId: id, dueDate: nextDueDate }),
-      );
+      await first.store.dispatch(completeTask(cuttingId, { reminderId: id, dueDate: nextDueDate }));
       await first.waitForSync();
 
       expect(first.backend.uploadCount).toBe(2);

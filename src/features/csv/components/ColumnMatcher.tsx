@@ -25,7 +25,7 @@ interface ColumnMatcherProps {
 }
 
 export function ColumnMatcher({ sheet, mapping, onChange }: ColumnMatcherProps) {
-  const { t } = useTranslation('csv');
+  const { t } = useTranslation(['csv', 'reminders']);
   const [isExpanded, setIsExpanded] = useState(!hasRequiredFields(mapping));
   const [editedField, setEditedField] = useState<MatchableField>('parentPlant');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -71,7 +71,9 @@ export function ColumnMatcher({ sheet, mapping, onChange }: ColumnMatcherProps) 
         })}
         subtitle={
           unusedColumns.length > 0
-            ? t('columns.unused', { names: unusedColumns.map(getColumnName).join(', ') })
+            ? t('columns.unused', {
+                names: unusedColumns.map(getColumnName).join(t('reminders:listSeparator')),
+              })
             : undefined
         }
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />}

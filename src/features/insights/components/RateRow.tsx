@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getRate } from '../../../domain/insights/statistics';
+import { joinLabels } from '../../../i18n/labels';
 import { useLayout } from '../../../shared/hooks/useLayout';
 import type { TintToken } from '../../../shared/theme/tints';
 import { spacing } from '../../../shared/theme/tokens';
@@ -25,7 +26,7 @@ export function RateRow({ name, count, totalCount, countText, detail, color }: R
   const rate = getRate(count, totalCount);
   const percent = rate === null ? null : formatPercent(t, rate);
   const caveat = rate === null && totalCount > 0 ? t('row.tooFew') : null;
-  const footnote = [caveat, detail].filter(Boolean).join('. ');
+  const footnote = joinLabels(caveat, detail);
 
   return (
     <View

@@ -25,7 +25,7 @@ function EstimateBanner({ cutting }: { cutting: Cutting }) {
     <Banner
       icon="timer-sand"
       title={t('estimate.title', { plant: cutting.parentPlant, day: dayCount })}
-      message={getDayCount(cutting, today) > dayCount ? `${sample} ${t('estimate.slow')}` : sample}
+      message={getDayCount(cutting, today) > dayCount ? `${sample}\n${t('estimate.slow')}` : sample}
     />
   );
 }

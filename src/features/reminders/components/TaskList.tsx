@@ -7,7 +7,7 @@ import type { Task } from '../../../domain/tasks';
 import { useListPadding } from '../../../shared/hooks/useListPadding';
 import { spacing } from '../../../shared/theme/tokens';
 import type { TaskListItem } from '../taskListItems';
-import { TaskMenu } from './TaskMenu';
+import { TaskActionSheet } from './TaskActionSheet';
 import { TaskRow } from './TaskRow';
 import { TaskSectionHeader } from './TaskSectionHeader';
 
@@ -65,7 +65,7 @@ export function TaskList({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={listPadding}
       />
-      {menuTask && <TaskMenu task={menuTask} onClose={() => setMenuTask(null)} />}
+      {menuTask && <TaskActionSheet task={menuTask} onClose={() => setMenuTask(null)} />}
     </>
   );
 }

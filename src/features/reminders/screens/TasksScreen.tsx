@@ -7,7 +7,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectTasks } from '../../../store/reminders/reminderSelectors';
 import { NotificationBanner } from '../components/NotificationBanner';
 import { PauseBanner } from '../components/PauseBanner';
-import { TaskCalendar } from '../components/TaskCalendar';
+import { MonthCalendar } from '../components/MonthCalendar';
 import { TaskFilterChips } from '../components/TaskFilterChips';
 import { TaskList } from '../components/TaskList';
 import { TasksEmptyState } from '../components/TasksEmptyState';
@@ -59,7 +59,7 @@ export function TasksScreen() {
       <PauseBanner />
       <TaskFilterChips tasks={allTasks} filter={filter} onChange={setFilter} />
       {view === 'calendar' && (
-        <TaskCalendar
+        <MonthCalendar
           tasks={filteredTasks}
           today={today}
           selectedDate={selectedDate}

@@ -1,7 +1,8 @@
 import { addCutting, getAggregate, getReminder } from '../../../../dev/testing/cuttings';
 import { launchApp } from '../../../../dev/testing/launchApp';
 import { toInstant } from '../../../domain/calendar';
-import { changeStage, completeReminder, deleteEvent, editEvent, logEvent } from '../cuttingThunks';
+import { completeTask } from '../../reminders/reminderThunks';
+import { changeStage, deleteEvent, editEvent, logEvent } from '../cuttingThunks';
 
 let app;
 let cuttingId;
@@ -115,8 +116,8 @@ it('logs one event for two completions of the same due date', async () => {
     dueDate: '2027-03-06',
   };
 
-  await app.store.dispatch(completeReminder(cuttingId, completion));
-  await app.store.dispatch(completeReminder(cuttingId, completion));
+  await app.store.dispatch(completeTask(cuttingId, completion));
+  await app.store.dispatch(completeTask(cuttingId, completion));
 
   expect(getAggregate(app, cuttingId).events).toHaveLength(1);
 });

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useLayout } from '../../../../shared/hooks/useLayout';
 import { createStyles } from '../../../../shared/theme/createStyles';
 import { useTheme } from '../../../../shared/theme/useTheme';
 import { AppText } from '../../../../shared/ui/AppText';
@@ -11,9 +12,12 @@ export const CARD_TASK_MARGIN = 6;
 export function CardTask({ task }: { task: TaskSummary }) {
   const { icon, tint, title, dueLabel, dueReminder } = task;
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   const { colors, tints, isDark } = useTheme();
   // Red and yellow tints turn brown on the dark theme's green surface.
   const backgroundColor = isDark ? colors.surfaceRaised : tints[tint];
+  // Beside Done, a narrow card has no room for the icon. Overdue always keeps it.
+  const hasIcon = !isNarrow || !dueReminder || tint === 'danger';
   return (
     <View style={[styles.task, dueReminder && styles.besideButton, { backgroundColor }]}>
       {dueLabel !== null && (
@@ -21,7 +25,7 @@ export function CardTask({ task }: { task: TaskSummary }) {
           {title}
         </AppText>
       )}
-      <IconLabel icon={icon} color={tint} label={dueLabel ?? title} />
+      <IconLabel icon={hasIcon ? icon : undefined} color={tint} label={dueLabel ?? title} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { AppText } from '../../../../shared/ui/AppText';
 import { Icon, type IconName } from '../../../../shared/ui/Icon';
 
 interface IconLabelProps {
-  icon: IconName;
+  icon?: IconName;
   color: ColorToken;
   label: string;
 }
@@ -13,7 +13,7 @@ interface IconLabelProps {
 export function IconLabel({ icon, color, label }: IconLabelProps) {
   return (
     <View style={styles.row}>
-      <Icon name={icon} color={color} size={14} />
+      {icon && <Icon name={icon} color={color} size={14} />}
       <AppText variant="captionStrong" color={color} style={styles.label}>
         {label}
       </AppText>

@@ -27,7 +27,7 @@ function EmptyHeader() {
   return null;
 }
 
-interface TaskCalendarProps {
+interface MonthCalendarProps {
   tasks: readonly Task[];
   today: CalendarDate;
   /** Also determines the visible month. */
@@ -35,7 +35,7 @@ interface TaskCalendarProps {
   onSelectDate: (date: CalendarDate) => void;
 }
 
-export function TaskCalendar({ tasks, today, selectedDate, onSelectDate }: TaskCalendarProps) {
+export function MonthCalendar({ tasks, today, selectedDate, onSelectDate }: MonthCalendarProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { colors } = useTheme();

@@ -6,7 +6,7 @@ import { MenuSheet, type MenuAction } from '../../../shared/ui/MenuSheet';
 import { useSnoozeActions } from '../hooks/useSnoozeActions';
 
 /** Open while mounted. */
-export function TaskMenu({ task, onClose }: { task: Task; onClose: () => void }) {
+export function TaskActionSheet({ task, onClose }: { task: Task; onClose: () => void }) {
   const { t } = useTranslation('reminders');
   const { t: tCommon } = useTranslation();
   const navigation = useNavigation();
