@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ArchiveScreen } from '../../features/archive/screens/ArchiveScreen';
 import { useDraftRecovery } from '../../features/cuttings/hooks/useDraftRecovery';
 import { HomeScreen } from '../../features/cuttings/screens/HomeScreen';
+import { usePrecomputedResults } from '../../features/insights/hooks/usePrecomputedResults';
 import { InsightsScreen } from '../../features/insights/screens/InsightsScreen';
 import { useDueTaskCount } from '../../features/reminders/hooks/useDueTaskCount';
 import { useNotificationNavigation } from '../../features/reminders/hooks/useNotificationNavigation';
@@ -68,6 +69,7 @@ function renderTabLayout({ children }: { children: ReactNode }) {
 export function MainTabs() {
   useNotificationNavigation();
   useDraftRecovery();
+  usePrecomputedResults();
 
   return (
     <Tab.Navigator
