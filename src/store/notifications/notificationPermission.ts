@@ -1,7 +1,7 @@
 import type { CuttingAggregate } from '../../domain/aggregate';
 import type { NotificationPermission } from '../../services/Notifier';
 import type { Unsubscribe } from '../../services/Unsubscribe';
-import { selectPreferences, updatePreferences } from '../documents/documentThunks';
+import { selectPreferences, updateDocument } from '../documents/documentThunks';
 import { logDiagnostic } from '../documents/logDiagnostic';
 import { selectActiveAggregates } from '../library/librarySelectors';
 import type { AppThunk, RootState } from '../types';
@@ -28,8 +28,13 @@ function requestNotificationPermission(): AppThunk<Promise<void>> {
     }
     dispatch(permissionRequestStarted());
     try {
+      // Just after launch, the store does not know the permission yet.
+      if ((await notifier.permissionState()) === 'granted') {
+        dispatch(permissionChanged('granted'));
+        return;
+      }
       dispatch(permissionChanged(await notifier.requestPermission()));
-      await dispatch(updatePreferences({ hasRequestedNotificationPermission: true }));
+      await dispatch(updateDocument('preferences', { hasRequestedNotificationPermission: true }));
     } catch {
       dispatch(logDiagnostic('notifications/permission_request_failed'));
     } finally {
